@@ -1,0 +1,17 @@
+export * from './adapters/index.ts';
+export * from './engine/engine-error.ts';
+export * from './engine/timing.ts';
+export type * from './engine/types.ts';
+export * from './identity/device.ts';
+export * from './identity/fingerprint-words.ts';
+export type * from './inbox/types.ts';
+export * from './peers/pairing-url.ts';
+export type * from './peers/types.ts';
+export * from './protocol/limits.ts';
+export type * from './remote/types.ts';
+export type * from './settings/types.ts';
+export * from './storage/file-names.ts';
+export * from './text/display-text.ts';
+export * from './text/utf8.ts';
+export * from './transfer/transfer-states.ts';
+export type * from './transfer/types.ts';
