@@ -1,0 +1,2 @@
+export * from './live-photo-pairs.ts';
+export * from './media-type.ts';
