@@ -48,6 +48,8 @@ export interface RemoteClientOptions {
   defaultServerUrl: string | null;
   /** False opens tunnels but accepts none, and does not make this device appear online. */
   isReceivingEnabled: boolean;
+  /** The delay before the first signaling reconnection; default 2 s. */
+  initialRetryDelayMs?: number;
   getLocalDevice: () => LocalDevice;
   /** Receives the TLS connection that the linked device `deviceId` opened through a tunnel. */
   onConnection: (connection: TlsConnection, deviceId: string) => void;
