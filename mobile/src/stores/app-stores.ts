@@ -26,6 +26,8 @@ export interface AppStores {
   transfers: StoreApi<TransfersState>;
   /** Shared or forwarded content that has no target yet. It can be too large for a route parameter. */
   draft: StoreApi<OutgoingContent | null>;
+  /** The number of components that keep the screen awake. */
+  keepAwakeCount: StoreApi<number>;
 }
 
 export function createAppStores(engine: Engine): AppStores {
@@ -37,6 +39,7 @@ export function createAppStores(engine: Engine): AppStores {
     prompts: createStore(() => engine.transfers.listPrompts()),
     transfers: createStore(() => createTransfersState(engine.transfers.listTransfers())),
     draft: createStore<OutgoingContent | null>(() => null),
+    keepAwakeCount: createStore(() => 0),
   };
 }
 

@@ -1,0 +1,8 @@
+export const KB = 1_000;
+export const MB = 1_000 * KB;
+export const GB = 1_000 * MB;
+
+export const SECOND_MS = 1_000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
