@@ -1,0 +1,14 @@
+export { createCryptoAdapter } from './crypto.ts';
+export { createDataChannelAdapter } from './data-channels.ts';
+export { createDatabaseAdapter } from './database.ts';
+export { createDiscoveryAdapter } from './discovery/mdns-discovery.ts';
+export { acquireFileLock, type FileLockMode } from './file-lock.ts';
+export { createFileStore, type FileStore } from './file-store.ts';
+export { collectSourceFiles, type CollectedSources } from './files/collect-source-files.ts';
+export { createFileSystemAdapter } from './files/file-system.ts';
+export { createSourceAdapter } from './files/sources.ts';
+export { createIdentityAdapter, DEVICE_ID_KEY, KEY_PAIR_REF } from './identity.ts';
+export { createLoopbackNetworkAdapter, createNetworkAdapter } from './network.ts';
+export { createNodeAdapters, type NodeAdapterOptions } from './node-adapters.ts';
+export { createSocketAdapter } from './sockets/sockets.ts';
+export { createWebSocketAdapter } from './web-sockets.ts';

@@ -1,0 +1,10 @@
+export { testCryptoContract } from './crypto-contract.ts';
+export { testDatabaseContract } from './database-contract.ts';
+export { testDiscoveryContract, type DiscoveryPair } from './discovery-contract.ts';
+export { testFileSystemContract } from './file-system-contract.ts';
+export { testIdentityContract } from './identity-contract.ts';
+export { testKeyValueStoreContract } from './key-value-store-contract.ts';
+export { testNetworkContract } from './network-contract.ts';
+export { testSocketContract, type SocketSubject } from './sockets-contract.ts';
+export { testSourceContract, type SourceSubject } from './sources-contract.ts';
+export type { SubjectFactory, TestApi } from './test-api.ts';
