@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyles, useTheme } from '../../theme/index.ts';
+import { IconButton } from './icon-button.tsx';
+import { SurfaceColorContext } from './surface.tsx';
+import { Text } from './text.tsx';
+
+/** The root view of a route that is presented as a form sheet. */
+export function Sheet({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    // Not collapsable: iOS resizes a scroll view that is a direct child of the sheet to the whole sheet.
+    <View collapsable={false} style={styles.sheet}>
+      <SurfaceColorContext value="surfaceRaised">{children}</SurfaceColorContext>
+    </View>
+  );
+}
+
+interface SheetHeaderProps {
+  /** Without a title, the header takes no space and its close button floats over the content. */
+  title?: string;
+  subtitle?: string;
+  /** Default: closes the route. */
+  onClose?: () => void;
+}
+
+export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isAndroid } = useTheme();
+  const navigation = useNavigation();
+  return (
+    <>
+      {/* The native sheet has a grabber on iOS only. */}
+      {isAndroid && <View style={styles.grabber} />}
+      {title && (
+        <View style={styles.titles}>
+          <Text role="heading" variant={subtitle ? 'bodyStrong' : 'sheetTitle'} align="center" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle && (
+            <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      )}
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        onPress={onClose ?? (() => navigation.goBack())}
+        style={styles.closeButton}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  sheet: { flex: 1, backgroundColor: colors.surface },
+  grabber: {
+    position: 'absolute',
+    zIndex: 1,
+    top: spacing.sm,
+    alignSelf: 'center',
+    width: 32,
+    height: 4,
+    borderRadius: radii.full,
+    backgroundColor: colors.outline,
+  },
+  titles: {
+    justifyContent: 'center',
+    minHeight: sizes.minTouchTarget,
+    marginTop: spacing.lg,
+    marginBottom: spacing.md,
+    marginHorizontal: spacing.pageGutter + sizes.minTouchTarget + spacing.sm,
+  },
+  closeButton: { position: 'absolute', zIndex: 1, top: spacing.lg, right: spacing.pageGutter },
+}));

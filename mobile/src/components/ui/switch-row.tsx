@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Switch, View } from 'react-native';
+import { useTheme } from '../../theme/index.ts';
+import { FormRow } from './form-row.tsx';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps): ReactElement {
+  const { colors, isAndroid, spacing } = useTheme();
+  const androidThumbColor = value ? colors.onAccent : colors.outline;
+  return (
+    <FormRow
+      title={title}
+      subtitle={subtitle}
+      trailing={
+        <View hitSlop={spacing.sm}>
+          <Switch
+            aria-label={title}
+            value={value}
+            onValueChange={onChange}
+            hitSlop={spacing.sm}
+            trackColor={{ true: colors.accent, false: isAndroid ? colors.fill : undefined }}
+            thumbColor={isAndroid ? androidThumbColor : undefined}
+          />
+        </View>
+      }
+    />
+  );
+}
