@@ -1,0 +1,34 @@
+import { getScenarioName } from '@crosslane/dev/preview/scenario-controls.ts';
+import type { Scenario, ScenarioStep } from '@crosslane/dev/scenarios/scenario.ts';
+import type { Page } from 'playwright-core';
+import { holdControl, pressControl, swipeControlLeft, typeText, waitForRender, waitForText } from './user-actions.ts';
+
+export interface ScenarioOptions {
+  previewUrl: string;
+  platform: 'ios' | 'android';
+  fontScale?: number;
+}
+
+function runStep(page: Page, step: ScenarioStep, stepIndex: number): Promise<void> {
+  if ('press' in step) return pressControl(page, step.press);
+  if ('longPress' in step) return holdControl(page, step.longPress);
+  if ('swipeLeft' in step) return swipeControlLeft(page, step.swipeLeft);
+  if ('type' in step) return typeText(page, step.into, step.type);
+  if ('waitFor' in step) return waitForText(page, step.waitFor);
+  return page.evaluate((index) => runScenarioStep(index), stepIndex);
+}
+
+/** Loads the scenario, performs its steps, and waits for its expected text, fonts and images. */
+export async function runScenario(page: Page, scenario: Scenario, options: ScenarioOptions): Promise<void> {
+  const { previewUrl, platform, fontScale = 1 } = options;
+  const query = { scenario: getScenarioName(scenario), platform, fontScale: String(fontScale), frame: 'none' };
+  await page.goto(`${previewUrl}?${new URLSearchParams(query).toString()}`);
+  await page.getByRole('button').first().waitFor();
+  for (const [stepIndex, step] of scenario.steps.entries()) await runStep(page, step, stepIndex);
+  await waitForText(page, scenario.expectedText);
+  await page.evaluate(async () => {
+    for (const image of document.images) image.loading = 'eager';
+    await Promise.allSettled([document.fonts.ready, ...Array.from(document.images, (image) => image.decode())]);
+  });
+  await waitForRender(page);
+}
