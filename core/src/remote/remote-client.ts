@@ -80,9 +80,11 @@ export async function createRemoteClient(options: RemoteClientOptions): Promise<
       else void restartSignaling();
     },
 
-    stop() {
+    async stop() {
       isStarted = false;
-      return restartSignaling();
+      // Tunnels close first, because the server ends a relay together with the signaling socket that requested it.
+      await closeTunnels();
+      await restartSignaling();
     },
 
     async connectToDevice(deviceId) {
