@@ -24,3 +24,10 @@ export function parsePreviewOptions(queryString: string): PreviewOptions {
     isFrameAllowed: query.get('frame') !== 'none',
   };
 }
+
+/** Returns the current URL with one query parameter replaced. */
+export function getUrlWithOption(name: 'platform' | 'fontScale' | 'frame', value: string): string {
+  const url = new URL(location.href);
+  url.searchParams.set(name, value);
+  return url.href;
+}

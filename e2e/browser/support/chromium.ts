@@ -3,13 +3,17 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-/** Launches the executable at `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
-export function launchChromium(): Promise<Browser> {
+/** Returns `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
+export function findChromiumPath(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ?? EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error(`none of ${EXECUTABLE_NAMES.join(', ')} is on PATH; set CHROMIUM_PATH`);
+  return executablePath;
+}
+
+export function launchChromium(): Promise<Browser> {
   return chromium.launch({
-    executablePath,
+    executablePath: findChromiumPath(),
     args: ['--disable-gpu', '--disable-lcd-text', '--font-render-hinting=none'],
   });
 }

@@ -58,8 +58,8 @@ export function emulateNativeText(fontScale: number): void {
   }
 
   Dimensions.get('window').fontScale = fontScale;
-  Dimensions.addEventListener('change', ({ window }) => {
-    window.fontScale = fontScale;
+  Dimensions.addEventListener('change', () => {
+    Dimensions.get('window').fontScale = fontScale;
     scheduleLayout();
   });
   document.fonts.addEventListener('loadingdone', scheduleLayout);

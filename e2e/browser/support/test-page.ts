@@ -1,0 +1,22 @@
+import type { BrowserContextOptions, Page } from 'playwright-core';
+import { expect, onTestFinished } from 'vitest';
+import { collectPageErrors, launchChromium } from './chromium.ts';
+
+/** Opens a phone-sized page until the test ends. The test fails when the page logs an error. */
+export async function openTestPage(options: BrowserContextOptions = {}): Promise<Page> {
+  const browser = await launchChromium();
+  const page = await browser.newPage({
+    viewport: { width: 390, height: 844 },
+    reducedMotion: 'reduce',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    ...options,
+  });
+  const pageErrors = collectPageErrors(page);
+
+  onTestFinished(async ({ task }) => {
+    if (task.result?.state === 'fail') console.log(await page.locator('body').ariaSnapshot().catch(String));
+    await browser.close();
+    expect(pageErrors).toEqual([]);
+  });
+  return page;
+}
