@@ -1,10 +1,13 @@
 import { getFingerprintWords, toDisplayText } from '@crosslane/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useIsLargeText } from '../../hooks/use-is-large-text.ts';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles, type ColorName } from '../../theme/index.ts';
 import { FormGroup, Text } from '../ui/index.ts';
+
+/** The window width that fits three words of the maximum length, 8 letters. */
+const THREE_COLUMN_MIN_WIDTH = 350;
+const MAX_WORD_FONT_SCALE = 1.4;
 
 interface FingerprintWordsProps {
   fingerprint: string;
@@ -15,7 +18,8 @@ interface FingerprintWordsProps {
 /** The six words of a fingerprint, in reading order across aligned columns. */
 export function FingerprintWords({ fingerprint, color, style }: FingerprintWordsProps): ReactElement {
   const styles = useStyles();
-  const columnCount = useIsLargeText() ? 2 : 3;
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? 3 : 2;
   const words = getFingerprintWords(fingerprint);
   const columns = Array.from({ length: columnCount }, (_, columnIndex) =>
     words.filter((_word, wordIndex) => wordIndex % columnCount === columnIndex),
@@ -25,7 +29,7 @@ export function FingerprintWords({ fingerprint, color, style }: FingerprintWords
       {columns.map((columnWords, columnIndex) => (
         <View key={columnIndex} style={styles.column}>
           {columnWords.map((word, rowIndex) => (
-            <Text key={rowIndex} variant="fingerprint" color={color} maxFontSizeMultiplier={1.6}>
+            <Text key={rowIndex} variant="fingerprint" color={color} maxFontSizeMultiplier={MAX_WORD_FONT_SCALE}>
               {word}
             </Text>
           ))}
@@ -40,16 +44,23 @@ interface FingerprintGroupProps {
   /** Adds a footer that asks the user to compare the words with those on this device. */
   deviceName?: string;
   title?: string;
+  footer?: string;
   color?: ColorName;
 }
 
-export function FingerprintGroup({ fingerprint, deviceName, title, color }: FingerprintGroupProps): ReactElement {
+export function FingerprintGroup({
+  fingerprint,
+  deviceName,
+  title,
+  footer,
+  color,
+}: FingerprintGroupProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <FormGroup
       title={title ?? t('device.fingerprint')}
-      footer={deviceName && t('device.fingerprintFooter', { name: toDisplayText(deviceName) })}
+      footer={deviceName ? t('device.fingerprintFooter', { name: toDisplayText(deviceName) }) : footer}
     >
       <FingerprintWords fingerprint={fingerprint} color={color} style={styles.groupContent} />
     </FormGroup>

@@ -6,6 +6,7 @@ export * from './button-row.tsx';
 export * from './button.tsx';
 export * from './checkbox.tsx';
 export * from './empty-state.tsx';
+export * from './feature-row.tsx';
 export * from './field-error.tsx';
 export * from './floating-button.tsx';
 export * from './form-group.tsx';

@@ -12,7 +12,7 @@ interface ScrollColumnProps {
 
 /** A scrolling, centred column of form width. */
 export function ScrollColumn({ children, contentStyle, hasBottomInset = false }: ScrollColumnProps): ReactElement {
-  const styles = useStyles();
+  const columnStyle = useColumnStyle();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = spacing.lg + (hasBottomInset ? insets.bottom : 0);
@@ -20,11 +20,16 @@ export function ScrollColumn({ children, contentStyle, hasBottomInset = false }:
     <ScrollView
       nestedScrollEnabled
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.column, { paddingBottom }, contentStyle]}
+      contentContainerStyle={[columnStyle, { paddingBottom }, contentStyle]}
     >
       {children}
     </ScrollView>
   );
+}
+
+/** Returns the content style of `ScrollColumn`, for a screen that needs another scroll view. */
+export function useColumnStyle(): ViewStyle {
+  return useStyles().column;
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
@@ -34,6 +39,7 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     width: '100%',
     maxWidth: sizes.maxContentWidth + 2 * spacing.pageGutter,
     gap: spacing.groupGap,
+    paddingTop: spacing.inline,
     paddingHorizontal: spacing.pageGutter,
   },
 }));

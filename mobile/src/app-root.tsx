@@ -1,0 +1,16 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { createNavigationTheme } from './navigation/navigation-theme.ts';
+import { RootNavigator } from './navigation/root-navigator.tsx';
+import { useTheme } from './theme/index.ts';
+
+/** Everything that needs a loaded engine. */
+export function AppRoot({ appVersion }: { appVersion: string }): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <RootNavigator appVersion={appVersion} />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MyDevicesScreen } from '../screens/account/my-devices-screen.tsx';
+import { SignInScreen } from '../screens/account/sign-in-screen.tsx';
+import { DeviceScreen } from '../screens/device/device-screen.tsx';
+import { RepairScreen } from '../screens/device/repair-screen.tsx';
+import { DiscoveryHelpScreen } from '../screens/nearby/discovery-help-screen.tsx';
+import { HotspotScreen } from '../screens/nearby/hotspot-screen.tsx';
+import { ConfirmPairingScreen } from '../screens/pairing/confirm-pairing-screen.tsx';
+import { MyQrScreen } from '../screens/pairing/my-qr-screen.tsx';
+import { ScanScreen } from '../screens/pairing/scan-screen.tsx';
+import { AboutScreen } from '../screens/settings/about-screen.tsx';
+import { DownloadSettingsScreen } from '../screens/settings/download-settings-screen.tsx';
+import { FingerprintScreen } from '../screens/settings/fingerprint-screen.tsx';
+import { LicenseScreen, LicensesScreen } from '../screens/settings/license-screens.tsx';
+import { PrivacyScreen } from '../screens/settings/privacy-screen.tsx';
+import { VisibilitySettingsScreen } from '../screens/settings/visibility-settings-screen.tsx';
+import { WelcomeScreen } from '../screens/welcome/welcome-screen.tsx';
+import { useAccountState, useSetting } from '../stores/hooks.ts';
+import { useTheme } from '../theme/index.ts';
+import type { RootStackParamList } from './routes.ts';
+import { getLargeTitleOptions, getSheetOptions, getStackOptions } from './screen-options.tsx';
+import { TabNavigator } from './tab-navigator.tsx';
+import { useStackNavigator } from './use-stack-navigator.ts';
+
+export function RootNavigator({ appVersion }: { appVersion: string }): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const Stack = useStackNavigator<RootStackParamList>();
+  const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
+  const isSignedIn = useAccountState().account !== null;
+  const tallSheet = getSheetOptions(theme, [0.88, 1]);
+
+  if (!hasCompletedOnboarding) {
+    return (
+      <Stack.Navigator screenOptions={getStackOptions(theme)}>
+        <Stack.Screen
+          name="Welcome"
+          component={WelcomeScreen}
+          options={{ title: t('common.appName'), headerShown: false }}
+        />
+      </Stack.Navigator>
+    );
+  }
+  return (
+    <Stack.Navigator screenOptions={getStackOptions(theme)}>
+      <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+
+      <Stack.Screen name="Device" component={DeviceScreen} options={tallSheet} />
+      <Stack.Screen name="Repair" component={RepairScreen} options={tallSheet} />
+      <Stack.Screen name="DiscoveryHelp" component={DiscoveryHelpScreen} options={tallSheet} />
+      <Stack.Screen name="Hotspot" component={HotspotScreen} options={tallSheet} />
+      <Stack.Screen name="MyQr" component={MyQrScreen} options={tallSheet} />
+      <Stack.Screen name="Scan" component={ScanScreen} options={tallSheet} />
+      <Stack.Screen name="ConfirmPairing" component={ConfirmPairingScreen} options={tallSheet} />
+
+      <Stack.Screen
+        name="DownloadSettings"
+        component={DownloadSettingsScreen}
+        options={{ title: t('settings.download.title') }}
+      />
+      <Stack.Screen
+        name="VisibilitySettings"
+        component={VisibilitySettingsScreen}
+        options={{ title: t('settings.visibility.title') }}
+      />
+      <Stack.Screen name="Fingerprint" component={FingerprintScreen} options={{ title: t('device.fingerprint') }} />
+      <Stack.Screen name="About" options={{ title: t('about.title') }}>
+        {() => <AboutScreen appVersion={appVersion} />}
+      </Stack.Screen>
+      <Stack.Screen name="Privacy" component={PrivacyScreen} options={{ title: t('about.privacy.title') }} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} options={{ title: t('about.licenses') }} />
+      <Stack.Screen name="License" component={LicenseScreen} options={{ title: t('about.license') }} />
+
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      {/* Signing out removes the route, which closes the screen. */}
+      {isSignedIn && (
+        <Stack.Screen
+          name="MyDevices"
+          component={MyDevicesScreen}
+          options={getLargeTitleOptions(theme, t('account.devices.title'))}
+        />
+      )}
+    </Stack.Navigator>
+  );
+}

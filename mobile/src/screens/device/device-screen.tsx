@@ -1,0 +1,90 @@
+import { toDisplayText, type Peer } from '@crosslane/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEngine } from '../../app-context.tsx';
+import { FingerprintGroup } from '../../components/device/fingerprint-words.tsx';
+import { Banner, FormGroup, FormRow, ScrollColumn, Sheet, SheetHeader, SwitchRow } from '../../components/ui/index.ts';
+import { useConfirmation } from '../../hooks/use-confirmation.ts';
+import { useRunAction } from '../../hooks/use-run-action.ts';
+import { useRootNavigation, type RootScreenProps } from '../../navigation/routes.ts';
+import { usePeer } from '../../stores/hooks.ts';
+import { DeviceHeading } from './device-heading.tsx';
+import { SendTiles } from './send-tiles.tsx';
+
+export function DeviceScreen({ route, navigation }: RootScreenProps<'Device'>): ReactElement {
+  const { t } = useTranslation();
+  const peer = usePeer(route.params.peerId);
+  // The engine drops a peer that is not pinned when it goes offline. The sheet must still show which one it was.
+  const [initialPeer] = useState(peer);
+  const shownPeer = peer ?? (initialPeer && { ...initialPeer, route: null });
+  return (
+    <Sheet>
+      <SheetHeader />
+      <ScrollColumn hasBottomInset>
+        {shownPeer && <DeviceHeading peer={shownPeer} />}
+        {peer ? (
+          <PeerActions peer={peer} />
+        ) : (
+          <Banner
+            title={t('device.unavailableNotice.title')}
+            message={t('device.unavailableNotice.message')}
+            action={{ label: t('nearby.help.alternativesTitle'), onPress: () => navigation.replace('DiscoveryHelp') }}
+          />
+        )}
+      </ScrollColumn>
+    </Sheet>
+  );
+}
+
+function PeerActions({ peer }: { peer: Peer }): ReactElement {
+  const { t } = useTranslation();
+  const engine = useEngine();
+  const navigation = useRootNavigation();
+  const runAction = useRunAction();
+  const requestConfirmation = useConfirmation();
+  const name = toDisplayText(peer.name);
+
+  async function unpairPeer(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('device.forget.title', { name }),
+      message: t('device.forget.message'),
+      confirmLabel: t('device.forget.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    navigation.goBack();
+    await engine.peers.unpairPeer(peer.id);
+  }
+
+  return (
+    <>
+      {peer.changedFingerprint === null ? (
+        <>
+          <SendTiles peer={peer} />
+          <FormGroup footer={t('device.trustFooter')}>
+            <SwitchRow
+              title={t('device.trust')}
+              value={peer.trusted}
+              onChange={(trusted) => runAction(() => engine.peers.setTrusted(peer.id, trusted))}
+            />
+          </FormGroup>
+          <FingerprintGroup fingerprint={peer.fingerprint} deviceName={peer.name} />
+        </>
+      ) : (
+        <Banner
+          title={t('device.identityChanged')}
+          message={t('device.repair.message', { name })}
+          action={{
+            label: t('device.repair.confirm'),
+            onPress: () => navigation.replace('Repair', { peerId: peer.id }),
+          }}
+        />
+      )}
+      {peer.isPinned && (
+        <FormGroup>
+          <FormRow title={t('device.forget.action')} titleColor="danger" onPress={() => runAction(unpairPeer)} />
+        </FormGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+export const accountStrings = {
+  title: 'Account',
+  signIn: 'Sign in',
+  signInSubtitle: 'Only needed for remote transfer',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Remote transfer stops on this device. Local transfers and received files are not affected.',
+  },
+  server: {
+    title: 'Server',
+    notSet: 'Not set',
+    label: 'Server address',
+    placeholder: 'https://crosslane.example.com',
+    message: 'Used only for sign-in and remote transfer. Leave it empty to restore the default.',
+    signedInMessage: 'Changing it signs you out. Leave it empty to restore the default.',
+    missingTitle: 'No server is set',
+    missingMessage: 'Remote transfer needs a Crosslane server. Local transfers work without one.',
+    set: 'Set server address',
+  },
+  email: {
+    message: 'Use the same e-mail on each of your devices to send between them on any network.',
+    label: 'E-mail address',
+    placeholder: 'name@example.com',
+    submit: 'Send code',
+    expiredTitle: 'You were signed out',
+    expiredMessage: 'The session ended or this device was unlinked. Local transfers still work.',
+  },
+  code: {
+    title: 'Enter your code',
+    message: 'We sent a {{codeLength}}-digit code to',
+    label: 'Sign-in code',
+    resend: 'Resend code',
+    resendIn: 'Resend code in {{time}}',
+    resent: 'We sent a new code',
+    changeEmail: 'Change e-mail',
+  },
+  devices: {
+    title: 'My Devices',
+    loading: 'Loading your devices…',
+    loadFailed: 'Couldn’t load your devices',
+    refreshFailed: 'This list may be out of date',
+    onlineNow: 'Online now',
+    actions: 'Actions for {{name}}',
+    footer: 'To link a device, sign in there with this e-mail. Your files are never stored on a server.',
+    onlyThisDevice: {
+      title: 'Link your other devices',
+      message: 'Sign in on them with this e-mail. They will appear here and in Nearby, wherever they are.',
+    },
+    unlink: {
+      action: 'Unlink',
+      title: 'Unlink {{name}}?',
+      message: 'It is signed out at once, and can’t use remote transfer until you sign in there again.',
+    },
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'Your e-mail address and device list are erased from the server, and every device is signed out. Files on your devices stay. This can’t be undone.',
+    success: 'Account deleted',
+  },
+} as const;

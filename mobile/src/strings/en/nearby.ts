@@ -1,0 +1,61 @@
+export const nearbyStrings = {
+  showQr: 'Show my QR',
+  scan: 'Scan',
+  remote: 'Remote',
+  devices: 'Devices',
+  onlineCount: '{{onlineCount, number}} online',
+  offlineDetail: 'Sends when they’re back',
+  visibility: { everyone: 'Visible on this network', trusted: 'Visible to trusted devices' },
+  visibleAs: 'Visible as {{name}}',
+  searching: 'Looking for devices…',
+  stillSearching: 'Still looking…',
+  empty: 'No devices found. Join the same Wi-Fi or hotspot, or sign in for remote transfer.',
+  searchPaused: { title: 'Search is paused', message: 'Devices on your Wi-Fi will appear here once access is on.' },
+  permissionDenied: {
+    title: 'Local network access is off',
+    message: 'Allow it to find nearby devices and send to them. QR pairing still works.',
+  },
+  cellular: {
+    title: 'You’re on mobile data',
+    signedIn: 'Only your linked devices can be reached, and transfers use your data plan.',
+    signedOut: 'Sign in to send to your own devices anywhere, or use a hotspot.',
+  },
+  hotspot: {
+    action: 'Use a hotspot',
+    title: 'No Wi-Fi? Use a hotspot',
+    message: 'Files go direct and use no mobile data.',
+    steps: {
+      enable: { title: 'Turn on a hotspot', message: 'Use this device or the other one.' },
+      join: { title: 'Join it from the other device', message: 'Pick the hotspot in its Wi-Fi settings.' },
+      open: { title: 'Open Crosslane on both', message: 'The other device will appear here.' },
+    },
+    openHotspotSettings: 'Open hotspot settings',
+    openWifiSettings: 'Open Wi-Fi settings',
+    pathsTitle: 'Where to turn it on',
+    paths: {
+      ios: 'Settings › Personal Hotspot › Allow Others to Join',
+      android: 'Settings › Network & internet › Hotspot & tethering',
+      macos: 'System Settings › General › Sharing › Internet Sharing',
+      windows: 'Settings › Network & internet › Mobile hotspot',
+      linux: 'Settings › Wi-Fi › Turn On Wi-Fi Hotspot',
+    },
+  },
+  help: {
+    title: 'Device not showing up?',
+    steps: {
+      open: { title: 'Open Crosslane on both', message: 'Keep both unlocked, with the app on screen.' },
+      network: {
+        title: 'Join the same Wi-Fi',
+        message: 'Pause any VPN. Guest, hotel and office networks often keep devices apart.',
+      },
+      visibility: {
+        title: 'Check the other device',
+        message: 'It needs local network access, and “Visible to” set to “Everyone nearby”.',
+      },
+    },
+    alternativesTitle: 'Other ways to connect',
+    scan: { title: 'Scan its QR code', message: 'Works where the network hides devices' },
+    hotspotMessage: 'Works anywhere, with no mobile data',
+    remote: { title: 'Use remote transfer', message: 'For your own devices, on any network' },
+  },
+} as const;
