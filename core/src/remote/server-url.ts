@@ -22,7 +22,7 @@ export const serverUrlSchema = z
   .pipe(z.url())
   .transform((address) => new URL(address))
   .refine(isAllowedServerUrl, 'must use https (or http to a private address), without credentials or a query')
-  .transform((url) => url.origin + url.pathname.replace(/\/$/, ''));
+  .transform((url) => url.origin + url.pathname.replace(/\/+$/, ''));
 
 export function getWebSocketUrl(serverUrl: string, path: string): string {
   return serverUrl.replace(/^http/, 'ws') + path;
