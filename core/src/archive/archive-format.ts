@@ -1,7 +1,6 @@
 import type { ArchiveFormat } from './archive-reader.ts';
 
-/** One tar header block, which also covers every signature. */
-export const FORMAT_HEADER_BYTES = 512;
+export const TAR_BLOCK_BYTES = 512;
 
 const SUPPORTED_NAME = /\.(zip|rar|7z|tar|t[gx]z|tbz2?|gz|bz2|xz|cb[rz7]|[rz]\d\d|(7z|zip)( \(\d+\))?\.\d{3})$/i;
 const UNSUPPORTED_NAME = /\.(ace|arj|cab|cpio|lha|lzh|lz|lz4|lzma|sitx?|zipx|t?zst)$/i;
@@ -31,17 +30,21 @@ export function isSupportedArchiveName(name: string): boolean {
   return SUPPORTED_NAME.test(name);
 }
 
-/** Identifies a format from the first `FORMAT_HEADER_BYTES` of a file. A compressed stream is assumed to hold a tar. */
+/** Identifies a format from the first `TAR_BLOCK_BYTES` of a file. A compressed stream is assumed to hold a tar. */
 export function detectFormat(header: Uint8Array): ArchiveFormat | null {
   if (isTarHeader(header)) return 'tar';
   const text = String.fromCharCode(...header.subarray(0, 8));
   return SIGNATURES.find(([signature]) => text.startsWith(signature))?.[1] ?? null;
 }
 
+export function isCompressedTar(format: ArchiveFormat): boolean {
+  return format.startsWith('tar.');
+}
+
 /** Verifies the header checksum, because pre-POSIX tar has no signature. */
 export function isTarHeader(bytes: Uint8Array): boolean {
-  if (bytes.length < FORMAT_HEADER_BYTES) return false;
-  const block = Uint8Array.from(bytes.subarray(0, FORMAT_HEADER_BYTES));
+  if (bytes.length < TAR_BLOCK_BYTES) return false;
+  const block = Uint8Array.from(bytes.subarray(0, TAR_BLOCK_BYTES));
   const checksum = parseInt(String.fromCharCode(...block.subarray(TAR_CHECKSUM_START, TAR_CHECKSUM_END)), 8);
   return checksum === block.fill(SPACE, TAR_CHECKSUM_START, TAR_CHECKSUM_END).reduce((sum, byte) => sum + byte, 0);
 }

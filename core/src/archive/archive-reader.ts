@@ -10,7 +10,7 @@ export interface ArchiveVolume {
 
 export interface ArchiveSource {
   format: ArchiveFormat;
-  /** The first element is the volume that a reader opens. */
+  /** The first element is the volume that a reader opens. The others follow by suffix. */
   volumes: [ArchiveVolume, ...ArchiveVolume[]];
 }
 

@@ -7,11 +7,13 @@ export type EntryVerdict =
   { status: 'accepted'; path: string } | { status: 'rejected'; reason: RejectionReason } | { status: 'hidden' };
 
 const ABSOLUTE_PATH = /^([a-z]:)?[/\\]/i;
+/** A backslash after an undecoded lead byte is the second half of a Shift JIS character. */
+const SEPARATOR = /\/|(?<![\x81-\x9f\uFFFD])\\/;
 const MAC_METADATA_DIRECTORY = '__MACOSX';
 
 /** Applies the path rules of offers, after dropping the empty and `.` segments that archivers commonly write. */
 export function classifyEntry(entry: Pick<ArchiveEntry, 'path' | 'type'>): EntryVerdict {
-  const segments = entry.path.split(/[/\\]/).filter((segment) => segment !== '' && segment !== '.');
+  const segments = entry.path.split(SEPARATOR).filter((segment) => segment !== '' && segment !== '.');
   if (segments.length === 0 && entry.type === 'directory') return { status: 'hidden' };
 
   const path = segments.join('/').normalize('NFC');
@@ -20,4 +22,8 @@ export function classifyEntry(entry: Pick<ArchiveEntry, 'path' | 'type'>): Entry
   if (segments.includes(MAC_METADATA_DIRECTORY)) return { status: 'hidden' };
   if (entry.type === 'link') return { status: 'rejected', reason: 'link' };
   return { status: 'accepted', path };
+}
+
+export function isSymbolicLinkMode(unixMode: number): boolean {
+  return (unixMode & 0o170000) === 0o120000;
 }

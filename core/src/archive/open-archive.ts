@@ -1,11 +1,12 @@
 import type { CryptoAdapter } from '../adapters/crypto.ts';
-import type { FileLocation, FileSystemAdapter } from '../adapters/file-system.ts';
+import type { FileSystemAdapter } from '../adapters/file-system.ts';
 import type { InboxEntry, InboxService } from '../inbox/types.ts';
 import { ArchiveError } from './archive-error.ts';
-import { detectFormat, FORMAT_HEADER_BYTES, isSupportedArchiveName } from './archive-format.ts';
+import { detectFormat, isSupportedArchiveName, TAR_BLOCK_BYTES } from './archive-format.ts';
 import type { ArchiveReader, ArchiveSource, ReadOptions } from './archive-reader.ts';
 import { buildTree, type ArchiveTree } from './entry-tree.ts';
 import { findVolumes } from './volumes.ts';
+import { withFileReader } from './with-file-reader.ts';
 
 export interface ArchiveContext {
   crypto: CryptoAdapter;
@@ -22,7 +23,7 @@ export interface Archive extends ArchiveTree {
 /** Lists an archive of the Inbox. Rejects with `ArchiveError` or `FileError`. */
 export async function openArchive(context: ArchiveContext, entry: InboxEntry, options: ReadOptions): Promise<Archive> {
   const volumes = await findVolumes(context.inbox, entry);
-  const header = await readHeader(context.fileSystem, volumes[0].location);
+  const header = await withFileReader(context.fileSystem, volumes[0].location, (file) => file.read(0, TAR_BLOCK_BYTES));
   // A ZIP is indexed from its end: a self-extracting one, or the last volume of a split one, starts with other data.
   const format = detectFormat(header) ?? (volumes[0].suffix === '.zip' ? 'zip' : null);
   if (!format) {
@@ -31,13 +32,4 @@ export async function openArchive(context: ArchiveContext, entry: InboxEntry, op
   }
   const source = { format, volumes };
   return { inboxEntryId: entry.id, source, ...buildTree(await context.reader.listEntries(source, options)) };
-}
-
-async function readHeader(fileSystem: FileSystemAdapter, location: FileLocation): Promise<Uint8Array> {
-  const file = await fileSystem.openReader(location);
-  try {
-    return await file.read(0, FORMAT_HEADER_BYTES);
-  } finally {
-    await file.close();
-  }
 }

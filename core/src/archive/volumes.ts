@@ -61,5 +61,5 @@ export async function findVolumes(
   const mainVolume = volumes.get(entryName.mainSuffix);
   if (!mainVolume) throw new ArchiveError('missing_volume', `no Inbox entry has suffix ${entryName.mainSuffix}`);
   volumes.delete(entryName.mainSuffix);
-  return [mainVolume, ...volumes.values()];
+  return [mainVolume, ...[...volumes.values()].sort((left, right) => (left.suffix < right.suffix ? -1 : 1))];
 }
