@@ -1,4 +1,6 @@
 export * from './adapters/index.ts';
+export * from './bytes/concatenate-bytes.ts';
+export * from './engine/create-engine.ts';
 export * from './engine/engine-error.ts';
 export * from './engine/timing.ts';
 export type * from './engine/types.ts';
@@ -11,6 +13,7 @@ export * from './protocol/limits.ts';
 export type * from './remote/types.ts';
 export type * from './settings/types.ts';
 export * from './storage/file-names.ts';
+export * from './storage/media-types.ts';
 export * from './text/display-text.ts';
 export * from './text/utf8.ts';
 export * from './transfer/transfer-states.ts';

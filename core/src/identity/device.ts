@@ -37,3 +37,8 @@ export interface LocalDevice {
   certFingerprint: string;
   keyPairRef: string;
 }
+
+/** Drops the other fields of a larger record, such as a `Peer`. */
+export function toDeviceSummary({ id, name, platform, formFactor, fingerprint }: DeviceSummary): DeviceSummary {
+  return { id, name, platform, formFactor, fingerprint };
+}
