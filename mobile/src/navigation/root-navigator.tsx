@@ -4,17 +4,24 @@ import { MyDevicesScreen } from '../screens/account/my-devices-screen.tsx';
 import { SignInScreen } from '../screens/account/sign-in-screen.tsx';
 import { DeviceScreen } from '../screens/device/device-screen.tsx';
 import { RepairScreen } from '../screens/device/repair-screen.tsx';
+import { InboxDirectoryScreen } from '../screens/inbox/inbox-directory-screen.tsx';
+import { IncomingPromptScreen } from '../screens/incoming/incoming-prompt-screen.tsx';
+import { usePromptSheetOptions } from '../screens/incoming/use-prompt-sheet-options.ts';
 import { DiscoveryHelpScreen } from '../screens/nearby/discovery-help-screen.tsx';
 import { HotspotScreen } from '../screens/nearby/hotspot-screen.tsx';
 import { ConfirmPairingScreen } from '../screens/pairing/confirm-pairing-screen.tsx';
 import { MyQrScreen } from '../screens/pairing/my-qr-screen.tsx';
 import { ScanScreen } from '../screens/pairing/scan-screen.tsx';
+import { PickerScreen } from '../screens/picker/picker-screen.tsx';
 import { AboutScreen } from '../screens/settings/about-screen.tsx';
 import { DownloadSettingsScreen } from '../screens/settings/download-settings-screen.tsx';
 import { FingerprintScreen } from '../screens/settings/fingerprint-screen.tsx';
 import { LicenseScreen, LicensesScreen } from '../screens/settings/license-screens.tsx';
 import { PrivacyScreen } from '../screens/settings/privacy-screen.tsx';
 import { VisibilitySettingsScreen } from '../screens/settings/visibility-settings-screen.tsx';
+import { ChooseDevicesScreen } from '../screens/share/choose-devices-screen.tsx';
+import { ComposeTextScreen } from '../screens/text/compose-text-screen.tsx';
+import { TransferDetailScreen } from '../screens/transfer-detail/transfer-detail-screen.tsx';
 import { WelcomeScreen } from '../screens/welcome/welcome-screen.tsx';
 import { useAccountState, useSetting } from '../stores/hooks.ts';
 import { useTheme } from '../theme/index.ts';
@@ -29,6 +36,7 @@ export function RootNavigator({ appVersion }: { appVersion: string }): ReactElem
   const Stack = useStackNavigator<RootStackParamList>();
   const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
   const isSignedIn = useAccountState().account !== null;
+  const promptSheet = usePromptSheetOptions();
   const tallSheet = getSheetOptions(theme, [0.88, 1]);
 
   if (!hasCompletedOnboarding) {
@@ -53,6 +61,13 @@ export function RootNavigator({ appVersion }: { appVersion: string }): ReactElem
       <Stack.Screen name="MyQr" component={MyQrScreen} options={tallSheet} />
       <Stack.Screen name="Scan" component={ScanScreen} options={tallSheet} />
       <Stack.Screen name="ConfirmPairing" component={ConfirmPairingScreen} options={tallSheet} />
+
+      <Stack.Screen name="Picker" component={PickerScreen} options={getSheetOptions(theme, [1])} />
+      <Stack.Screen name="ComposeText" component={ComposeTextScreen} options={getSheetOptions(theme, [1])} />
+      <Stack.Screen name="ChooseDevices" component={ChooseDevicesScreen} options={getSheetOptions(theme, [0.88])} />
+      <Stack.Screen name="IncomingPrompt" component={IncomingPromptScreen} options={promptSheet} />
+      <Stack.Screen name="TransferDetail" component={TransferDetailScreen} />
+      <Stack.Screen name="InboxDirectory" component={InboxDirectoryScreen} />
 
       <Stack.Screen
         name="DownloadSettings"

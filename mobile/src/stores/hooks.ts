@@ -40,6 +40,10 @@ export function usePeer(peerId: string): Peer | undefined {
   return useStore(useStores().peers, (peers) => peers.find((peer) => peer.id === peerId));
 }
 
+export function useIsPeerOnline(peerId: string): boolean {
+  return useStore(useStores().peers, (peers) => peers.some((peer) => peer.id === peerId && peer.route !== null));
+}
+
 export function useAccountState(): AccountState {
   return useStore(useStores().account);
 }
@@ -63,6 +67,11 @@ export function useTransfer(transferId: string): Transfer | undefined {
 /** Returns every transfer, newest first. Progress does not update the result: rows read it with `useTransfer`. */
 export function useTransferHistory(): ReadonlyMap<string, Transfer> {
   return useStore(useStores().transfers, ({ history }) => history);
+}
+
+/** Returns the transfer as of its last state change, for a component that shows no progress. */
+export function useTransferSnapshot(transferId: string): Transfer | undefined {
+  return useStore(useStores().transfers, ({ history }) => history.get(transferId));
 }
 
 export function useSpeedSamples(transferId: string): readonly number[] {

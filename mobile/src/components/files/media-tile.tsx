@@ -1,0 +1,57 @@
+import type { MediaType } from '@crosslane/core/motion-photo';
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles } from '../../theme/index.ts';
+import { MediaBadges } from '../media/media-badges.tsx';
+import { MediaThumbnail } from '../media/media-thumbnail.tsx';
+import { CheckboxMark, Touchable } from '../ui/index.ts';
+
+const TARGET_TILE_WIDTH = 120;
+const MIN_COLUMN_COUNT = 3;
+
+export function getGridColumnCount(gridWidth: number): number {
+  return Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / TARGET_TILE_WIDTH));
+}
+
+interface MediaTileProps {
+  label: string;
+  uri: string;
+  /** The type of the content at `uri`. */
+  type: MediaType;
+  isLive: boolean;
+  durationMs: number | null;
+  /** Makes the tile a checkbox. */
+  isSelected?: boolean;
+  onPress: () => void;
+  onLongPress?: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+export function MediaTile({
+  label,
+  uri,
+  type,
+  isLive,
+  durationMs,
+  isSelected,
+  ...touchableProps
+}: MediaTileProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      testID="media-tile"
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-label={label}
+      aria-checked={isSelected}
+      {...touchableProps}
+    >
+      <MediaThumbnail uri={uri} type={type} style={StyleSheet.absoluteFill} />
+      <MediaBadges isLive={isLive} durationMs={durationMs} />
+      {isSelected !== undefined && <CheckboxMark value={isSelected} isOnMedia style={styles.checkbox} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  checkbox: { position: 'absolute', top: spacing.inline, right: spacing.inline },
+}));

@@ -1,0 +1,30 @@
+import type { FileInfo, InboxEntry, SourceFile } from '@crosslane/core';
+import type { SourceResolver } from '../platform/pickers.ts';
+
+export interface ExistingEntry {
+  entry: InboxEntry;
+  info: FileInfo;
+}
+
+/**
+ * Converts received files to sources. They keep their directories below `baseDirectoryPath`; without it, they are
+ * sent as top-level files.
+ */
+export function createForwardedFiles(
+  entries: readonly ExistingEntry[],
+  sourceResolver: Pick<SourceResolver, 'getSourceUri'>,
+  baseDirectoryPath?: string,
+): SourceFile[] {
+  // A `pairKey` is unique only within its group.
+  const pairIndexes = new Map(entries.map(({ entry }, index) => [`${entry.groupId}/${entry.pairKey}`, index]));
+  return entries.map(({ entry, info }) => ({
+    uri: sourceResolver.getSourceUri(entry.location),
+    name: entry.name,
+    size: info.size,
+    modifiedAt: info.modifiedAt,
+    mime: entry.mime,
+    kind: entry.kind,
+    directoryPath: entry.directoryPath.slice((baseDirectoryPath ?? entry.directoryPath).length).replace(/^\//, ''),
+    pairKey: entry.pairKey === null ? undefined : String(pairIndexes.get(`${entry.groupId}/${entry.pairKey}`)),
+  }));
+}

@@ -1,0 +1,36 @@
+export const fileStrings = {
+  count_one: '{{count, number}} file',
+  count_other: '{{count, number}} files',
+  selected: '{{count, number}} selected',
+  progress: '{{done}} of {{total}}',
+  types: {
+    live_photo: 'Live Photo',
+    motion_photo: 'Motion photo',
+    photo: 'Photo',
+    video: 'Video',
+    archive: '{{extension}} archive',
+    directory: 'Folder',
+    emptyDirectory: 'Empty folder',
+    text: 'Text',
+  },
+  forward: 'Forward',
+  saveToGallery: 'Save to gallery',
+  savingToGallery: 'Saving {{doneCount, number}} of {{totalCount, number}}',
+  savedToGallery: 'Saved to gallery',
+  noApp: {
+    title: 'No app can open this file',
+    message: 'Install an app for its type, or share the file instead.',
+  },
+  missing: {
+    title_one: 'File missing',
+    title_other: '{{count, number}} files missing',
+    message_one: '“{{name}}” was moved or deleted outside Crosslane. Remove it from the Inbox?',
+    message_other: '“{{name}}” and others were moved or deleted outside Crosslane. Remove them from the Inbox?',
+  },
+  delete: {
+    title_one: 'Delete “{{name}}”?',
+    title_other: 'Delete {{count, number}} files?',
+    message_one: 'The file is removed from this device. A copy saved to the gallery stays.',
+    message_other: 'The files are removed from this device. Copies saved to the gallery stay.',
+  },
+} as const;

@@ -1,0 +1,22 @@
+export const inboxStrings = {
+  loading: 'Loading your files…',
+  search: 'Search files',
+  empty: { title: 'Your Inbox is empty', message: 'Files and text that other devices send to this one are kept here.' },
+  noResults: { title: 'No matching files', message: 'Check the spelling, or try a part of the name.' },
+  resultLimit: 'Showing the newest {{count, number}} matches. Type more to narrow them down.',
+  failed: { title: 'Can’t load your files', message: 'Nothing was deleted. Try again.' },
+  emptyDirectory: { title: 'This folder is empty', message: 'Go back to see your other files.' },
+  extracted: 'Extracted',
+  showAll: 'Show all {{count, number}} files',
+  showAllDirectories: 'Show all folders',
+  groupActions: 'Actions for {{name}}',
+  selectGroup: 'Select all from {{name}}',
+  selectPrompt: 'Select files',
+  deleteGroup: {
+    title_one: 'Delete {{count, number}} file from {{name}}?',
+    title_other: 'Delete {{count, number}} files from {{name}}?',
+  },
+  deleteText: { title: 'Delete this text?', message: 'It is removed from the Inbox.' },
+  showMore: 'Show more',
+  showLess: 'Show less',
+} as const;

@@ -1,0 +1,21 @@
+export const incomingStrings = {
+  wantsToSend: 'wants to send',
+  text: 'a text or link',
+  emptyDirectory: 'an empty folder',
+  photos_one: '{{count, number}} photo',
+  photos_other: '{{count, number}} photos',
+  videos_one: '{{count, number}} video',
+  videos_other: '{{count, number}} videos',
+  others_one: '{{count, number}} other',
+  others_other: '{{count, number}} others',
+  queued_one: '{{count, number}} more request waiting',
+  queued_other: '{{count, number}} more requests waiting',
+  firstContactFingerprint: 'Fingerprint of this new device',
+  countdown: 'Declines automatically in {{seconds}} s',
+  accept: 'Accept',
+  decline: 'Decline',
+  withdrawn: {
+    title: 'Request withdrawn',
+    message: '{{name}} canceled or lost its connection before you answered. Nothing was received.',
+  },
+} as const;

@@ -1,0 +1,57 @@
+export const pickerStrings = {
+  tabs: { photos: 'Photos', files: 'Files', recent: 'Recent' },
+  nothingSelected: 'Nothing selected',
+  originalQuality: 'Original quality',
+  preparing: 'Preparing originals…',
+  unavailable: {
+    title_one: '{{count, number}} item is no longer in your library',
+    title_other: '{{count, number}} items are no longer in your library',
+    message: 'Everything else that you selected can be sent.',
+    confirm: 'Send the rest',
+  },
+  photos: {
+    allPhotos: 'All photos',
+    allPhotosDetail: 'Your whole gallery',
+    showAllPhotos: 'Show all photos',
+    chooseAlbum: '{{album}}, choose album',
+    itemCount_one: '{{count, number}} item',
+    itemCount_other: '{{count, number}} items',
+    loading: 'Loading your photos…',
+    systemPicker: 'Choose photos',
+    empty: { title: 'No photos or videos', message: 'There is nothing here yet. Try another album, or send files.' },
+    noAlbums: { title: 'No albums', message: 'Albums that you create in your gallery appear here.' },
+    failed: { title: 'Can’t load your photos', message: 'Your gallery did not respond. Try again.' },
+    request: {
+      title: 'Send photos as they are',
+      message: 'Allow access to browse your gallery here and send originals, with their dates, places and motion.',
+      action: 'Allow access',
+    },
+    denied: {
+      title: 'Photo access is off',
+      message: 'Allow it in Settings to browse your gallery here. You can still choose photos without it.',
+    },
+    limited: { title: 'Showing only the photos you allowed', action: 'Allow more' },
+  },
+  files: {
+    chooseFiles: 'Choose files',
+    chooseDirectory: 'Choose a folder',
+    addFiles: 'Add files',
+    addDirectory: 'Add folder',
+    empty: { title: 'Send any file or folder', message: 'Folders arrive with everything in them, in the same layout.' },
+    skipped: {
+      title_one: '{{count, number}} item will be skipped',
+      title_other: '{{count, number}} items will be skipped',
+      message: 'Links and special files can’t be sent: {{paths}}',
+      morePaths: '{{paths}} and {{count, number}} more',
+    },
+  },
+  recent: {
+    loading: 'Loading recent items…',
+    origin: { out: 'Sent', in: 'Received' },
+    empty: {
+      title: 'No recent items',
+      message: 'Photos you send and files you receive appear here, ready to send again.',
+    },
+    failed: { title: 'Can’t load recent items', message: 'Try again, or choose from Photos or Files.' },
+  },
+} as const;

@@ -1,0 +1,35 @@
+export const transfersStrings = {
+  filters: { all: 'All', sending: 'Sending', receiving: 'Receiving', failed: 'Failed' },
+  empty: {
+    all: { title: 'No transfers yet', message: 'Everything you send or receive is listed here, with its progress.' },
+    sending: { title: 'Nothing sent yet', message: 'Choose a device in Nearby to send photos, files or text.' },
+    receiving: { title: 'Nothing received yet', message: 'Open Crosslane on another device and choose this one.' },
+    failed: { title: 'No failed transfers', message: 'A transfer that fails or is declined is listed here.' },
+  },
+  findDevices: 'Find devices',
+  sections: {
+    sending: 'Sending now',
+    receiving: 'Receiving now',
+    waiting: 'Waiting',
+    paused: 'Paused',
+    interrupted: 'Interrupted',
+    today: 'Earlier today',
+    batch: 'To {{count, number}} devices',
+    batchSize: '{{size}} each',
+  },
+  peer: { out: 'To {{name}}', in: 'From {{name}}' },
+  progressLabel: 'Transfer progress',
+  timeLeft: '{{duration}} left',
+  retryingIn: 'Retrying in {{duration}}',
+  remove: {
+    action: 'Remove from history',
+    title: 'Remove from history?',
+    message: 'Only this record is removed. The files stay where they are.',
+  },
+  notification: {
+    title_one: 'Transfer in progress',
+    title_other: '{{count, number}} transfers in progress',
+  },
+  received: 'Received from {{name}}',
+  sent: 'Sent to {{name}}',
+} as const;
