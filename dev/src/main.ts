@@ -6,7 +6,7 @@ import { parseArgs } from 'node:util';
 import { startDevBackend, type DevBackend } from './backend/dev-backend.ts';
 import { startDevHost } from './host/dev-host.ts';
 import { createLanNetwork, createLoopbackNetwork } from './host/dev-network.ts';
-import { startExpoServers } from './preview/expo-servers.ts';
+import { startExpoServers } from './expo/expo-servers.ts';
 import { LAPTOP_PEER, PHONE_PEER, REMOTE_PEER } from './sample-peers/profiles.ts';
 
 const DATA_DIRECTORY = path.resolve(import.meta.dirname, '../.data');

@@ -1,4 +1,4 @@
-import { getScenarioName } from '@crosslane/dev/preview/scenario-controls.ts';
+import { getScenarioName } from '@crosslane/dev/scenarios/scenario-controls.ts';
 import type { Scenario } from '@crosslane/dev/scenarios/scenario.ts';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';

@@ -1,4 +1,4 @@
-import { getScenarioName } from '@crosslane/dev/preview/scenario-controls.ts';
+import { getScenarioName } from '@crosslane/dev/scenarios/scenario-controls.ts';
 import { scenarios } from '@crosslane/dev/scenarios/index.ts';
 import { mkdir } from 'node:fs/promises';
 import { parseArgs } from 'node:util';

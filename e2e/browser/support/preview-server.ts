@@ -1,4 +1,4 @@
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, PREVIEW_DIRECTORY } from '@crosslane/dev/preview/expo-cli.ts';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, PREVIEW_DIRECTORY } from '@crosslane/dev/expo/expo-cli.ts';
 import express from 'express';
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';

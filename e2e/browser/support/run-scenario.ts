@@ -1,4 +1,4 @@
-import { getScenarioName } from '@crosslane/dev/preview/scenario-controls.ts';
+import { getScenarioName } from '@crosslane/dev/scenarios/scenario-controls.ts';
 import type { Scenario, ScenarioStep } from '@crosslane/dev/scenarios/scenario.ts';
 import type { Page } from 'playwright-core';
 import { holdControl, pressControl, swipeControlLeft, typeText, waitForRender, waitForText } from './user-actions.ts';

@@ -1,4 +1,4 @@
-import { getScenarioName } from '@crosslane/dev/preview/scenario-controls.ts';
+import { getScenarioName } from '@crosslane/dev/scenarios/scenario-controls.ts';
 import { createFakes } from '@crosslane/dev/scenarios/create-fakes.ts';
 import { scenarios } from '@crosslane/dev/scenarios/index.ts';
 import type { AppProps } from '@crosslane/mobile/src/platform/app-adapters.ts';

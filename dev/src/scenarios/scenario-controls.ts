@@ -1,4 +1,4 @@
-import type { Scenario } from '../scenarios/scenario.ts';
+import type { Scenario } from './scenario.ts';
 
 declare global {
   /** Runs the `run` step at `stepIndex` of the scenario that the preview page shows. */
