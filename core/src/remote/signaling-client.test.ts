@@ -2,6 +2,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { connectSignaling, RESPONSE_TIMEOUT_MS } from './signaling-client.ts';
 import { SIGNALING_PING_INTERVAL_MS } from './signaling-schemas.ts';
 
+const WELCOME_MESSAGE = '{"type":"welcome","stunUrls":[]}';
 const DEVICES_MESSAGE = '{"type":"devices","devices":[]}';
 
 beforeEach(() => void vi.useFakeTimers({ now: 0 }));
@@ -67,7 +68,7 @@ test('an attempt that gets no message times out', () => {
 
 test('an unanswered ping ends the connection', () => {
   const { sockets, onDisconnect } = startClient();
-  sockets[0].onMessage(DEVICES_MESSAGE);
+  sockets[0].onMessage(WELCOME_MESSAGE);
 
   vi.advanceTimersByTime(SIGNALING_PING_INTERVAL_MS + RESPONSE_TIMEOUT_MS);
 
@@ -77,13 +78,24 @@ test('an unanswered ping ends the connection', () => {
 
 test('an answered ping keeps the connection', () => {
   const { sockets, onDisconnect } = startClient();
-  sockets[0].onMessage(DEVICES_MESSAGE);
+  sockets[0].onMessage(WELCOME_MESSAGE);
 
   vi.advanceTimersByTime(SIGNALING_PING_INTERVAL_MS);
   sockets[0].onMessage('{"type":"pong"}');
   vi.advanceTimersByTime(RESPONSE_TIMEOUT_MS);
 
   expect(onDisconnect).not.toHaveBeenCalled();
+});
+
+test('other messages do not postpone the ping', () => {
+  const { sockets } = startClient();
+  sockets[0].onMessage(WELCOME_MESSAGE);
+
+  vi.advanceTimersByTime(SIGNALING_PING_INTERVAL_MS - 1);
+  sockets[0].onMessage(DEVICES_MESSAGE);
+  vi.advanceTimersByTime(1);
+
+  expect(sockets[0].send).toHaveBeenCalledOnce();
 });
 
 test('close schedules no reconnection', () => {

@@ -73,7 +73,8 @@ export function connectSignaling(options: SignalingOptions): SignalingClient {
     if (!message) return;
     isConnected = true;
     if (message.type === 'devices') attemptIndex = 0;
-    setTimer(sendPing, SIGNALING_PING_INTERVAL_MS);
+    // Other messages do not postpone the ping, because the server closes a socket that sends nothing.
+    if (message.type === 'welcome' || message.type === 'pong') setTimer(sendPing, SIGNALING_PING_INTERVAL_MS);
     options.onMessage(message);
   }
 

@@ -3,7 +3,7 @@ import { uuidSchema } from '../identity/device.ts';
 import { deviceRecordSchema, tokenSchema } from './account-schemas.ts';
 import { serverUrlSchema } from './server-url.ts';
 
-/** A client sends `ping` after this long without a message from the server. */
+/** A client sends `ping` this long after `welcome` and after each `pong`. */
 export const SIGNALING_PING_INTERVAL_MS = 15_000;
 
 export const stunUrlSchema = z
