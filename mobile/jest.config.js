@@ -20,6 +20,7 @@ const TRANSFORMED_PACKAGES = [
 function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
+    clearMocks: true,
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],

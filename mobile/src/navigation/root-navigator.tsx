@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MyDevicesScreen } from '../screens/account/my-devices-screen.tsx';
 import { SignInScreen } from '../screens/account/sign-in-screen.tsx';
+import { ArchiveViewerScreen } from '../screens/archive-viewer/archive-viewer-screen.tsx';
 import { DeviceScreen } from '../screens/device/device-screen.tsx';
 import { RepairScreen } from '../screens/device/repair-screen.tsx';
 import { InboxDirectoryScreen } from '../screens/inbox/inbox-directory-screen.tsx';
@@ -68,6 +69,7 @@ export function RootNavigator({ appVersion }: { appVersion: string }): ReactElem
       <Stack.Screen name="IncomingPrompt" component={IncomingPromptScreen} options={promptSheet} />
       <Stack.Screen name="TransferDetail" component={TransferDetailScreen} />
       <Stack.Screen name="InboxDirectory" component={InboxDirectoryScreen} />
+      <Stack.Screen name="ArchiveViewer" component={ArchiveViewerScreen} />
 
       <Stack.Screen
         name="DownloadSettings"

@@ -1,0 +1,14 @@
+import { scenarios } from '@crosslane/dev/scenarios/index.ts';
+import { findText } from './queries.ts';
+import { renderApp } from './render-app.tsx';
+import { runSteps } from './run-steps.ts';
+
+test.each(scenarios)('$screen reaches the state $state without a console error', async (scenario) => {
+  const logError = jest.spyOn(console, 'error');
+  const fakes = await renderApp(scenario);
+
+  await runSteps(fakes, scenario.steps);
+
+  expect(await findText(scenario.expectedText)).toBeOnTheScreen();
+  expect(logError).not.toHaveBeenCalled();
+});
