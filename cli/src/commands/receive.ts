@@ -1,0 +1,64 @@
+import { once } from 'node:events';
+import { access, constants } from 'node:fs/promises';
+import { INBOX_ROOT, PRIVATE_ROOT, toDisplayText } from '@crosslane/core';
+import { CliError, toCliError } from '../cli-error.ts';
+import { answerPrompts } from '../incoming-prompts.ts';
+import { formatWords } from '../output/devices.ts';
+import { startTransferReporter } from '../output/transfer-reporter.ts';
+import { lockDataDirectory, runSession, type CommandContext, type Session } from '../session.ts';
+import { getIdentity, LISTENER_PORT_KEY } from './identity.ts';
+
+const FREE_SPACE_POLL_INTERVAL_MS = 5_000;
+
+export interface ReceiveOptions {
+  outputDirectory: string;
+  port: number;
+  acceptAll?: boolean;
+}
+
+export async function runReceive(context: CommandContext, options: ReceiveOptions): Promise<void> {
+  const { outputDirectory, port, acceptAll = false } = options;
+  const releaseLock = lockDataDirectory(context, { name: 'receive', mode: 'exclusive', conflictingCommand: 'receive' });
+  await runSession(context, { inboxDirectory: outputDirectory, port, isReceivingEnabled: true }, async (session) => {
+    const { adapters, engine, output, signal } = session;
+    await access(outputDirectory, constants.W_OK);
+    await engine.settings.updateSettings({ downloadLayout: 'single' });
+    const stopReporter = startTransferReporter(session);
+    answerPrompts(session, acceptAll);
+    await engine.start();
+    await announceListener(session, options);
+    const pollTimer = setInterval(() => {
+      resumeTransfersThatFit(session).catch((error: unknown) => output.printError(toCliError(error)));
+    }, FREE_SPACE_POLL_INTERVAL_MS);
+
+    if (!signal.aborted) await once(signal, 'abort');
+    clearInterval(pollTimer);
+    await stopReporter();
+    await adapters.keyValueStore.removeItem(LISTENER_PORT_KEY);
+  }).finally(releaseLock);
+}
+
+async function announceListener(session: Session, options: ReceiveOptions): Promise<void> {
+  const { outputDirectory } = options;
+  const { port, lanAddresses } = session.engine.getNetworkStatus();
+  if (port === null) throw new CliError('listen_failed', 'Cannot open a port for receiving.');
+  await session.adapters.keyValueStore.setItem(LISTENER_PORT_KEY, String(port));
+  const identity = await getIdentity(session);
+  const lines = [
+    `Receiving as ${toDisplayText(identity.name)}. Press Ctrl+C to stop.`,
+    `  Saving to  ${toDisplayText(outputDirectory)}`,
+    `  Addresses  ${lanAddresses.join(', ') || 'none yet; join a Wi-Fi or hotspot'}`,
+    `  Port       ${port}${options.port === 0 || options.port === port ? '' : ` (${options.port} is not available)`}`,
+    `  Words      ${formatWords(identity.fingerprint)}`,
+  ];
+  session.output.printResult({ event: 'listening', ...identity, port, outputDirectory }, lines.join('\n'));
+}
+
+/** The client has no Resume button, so a transfer that a full disk paused continues once its remainder fits. */
+async function resumeTransfersThatFit({ adapters: { fileSystem }, engine }: Session): Promise<void> {
+  for (const { id, state, localPauseReason, totalBytes, doneBytes } of engine.transfers.listTransfers()) {
+    if (state !== 'paused' || localPauseReason !== 'not_enough_space') continue;
+    const freeBytes = Math.min(await fileSystem.getFreeBytes(PRIVATE_ROOT), await fileSystem.getFreeBytes(INBOX_ROOT));
+    if (freeBytes > totalBytes - doneBytes) await engine.transfers.resumeTransfer(id);
+  }
+}
