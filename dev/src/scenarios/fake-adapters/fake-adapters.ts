@@ -1,14 +1,13 @@
-import type { CryptoAdapter, GalleryWriter, KeyValueStore } from '@crosslane/core';
+import type { GalleryWriter, KeyValueStore } from '@crosslane/core';
 import type { AppAdapters } from '@crosslane/mobile/src/platform/app-adapters.ts';
 import type { ScannerViewProps } from '@crosslane/mobile/src/platform/native-ui.ts';
 import type { IncomingShare } from '@crosslane/mobile/src/platform/system.ts';
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
 import { createElement, useEffect, type ReactElement } from 'react';
+import { portableCrypto } from '../../forwarding/portable-crypto.ts';
+import { SAMPLE_VIDEOS } from '../../sample-media/manifest.ts';
 import type { FakeEnvironment } from '../create-fakes.ts';
 import { createSourceFile, getPreviewFileName } from '../sample-data/files.ts';
 import { createSequentialId } from '../sample-data/ids.ts';
-import { SAMPLE_VIDEOS } from '../../sample-media/manifest.ts';
 import { createFakeFileSystem } from './fake-file-system.ts';
 import { createFakeMediaLibrary } from './fake-media-library.ts';
 import { createDefaultAdapterState, type FakeAdapterState } from './state.ts';
@@ -63,7 +62,7 @@ export function createFakeAdapters(
         state.clipboardText = text;
       },
     },
-    crypto: createFakeCrypto(),
+    crypto: { ...portableCrypto, createUuid: createSequentialId },
     fileSystem: createFakeFileSystem(state, getSampleMediaUri),
     gallery: createFakeGallery(state, platform),
     haptics: { playFeedback: () => undefined },
@@ -106,16 +105,6 @@ function createChannel<Value>(): Channel<Value> {
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
-    },
-  };
-}
-
-function createFakeCrypto(): CryptoAdapter {
-  return {
-    createUuid: createSequentialId,
-    createSha256() {
-      const hash = sha256.create();
-      return { update: (bytes) => void hash.update(bytes), digest: () => bytesToHex(hash.digest()) };
     },
   };
 }

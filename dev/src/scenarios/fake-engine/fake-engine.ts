@@ -58,7 +58,7 @@ export function createFakeEngine(state: Partial<FakeEngineState>, environment: F
     events.emit('accountChanged', value),
   );
   const peers = createObservableValue(state.peers ?? [], (value) => events.emit('peersChanged', value));
-  const transfers = createFakeTransfers(state, events, peers.get);
+  const transfers = createFakeTransfers(state, events, peers.get, environment.getSampleMediaUri);
   const inbox = createFakeInbox(state, events, environment.getSampleMediaUri);
 
   return {

@@ -10,6 +10,7 @@ import {
   type TransferService,
 } from '@crosslane/core';
 import type { EventEmitter } from 'eventemitter3';
+import { getSampleFileName } from '../sample-data/files.ts';
 import { createSequentialId } from '../sample-data/ids.ts';
 import { createItem, createTransfer, summarizeItems, UNSTARTED } from '../sample-data/transfers.ts';
 import { createObservableValue } from './observable-value.ts';
@@ -35,6 +36,7 @@ export function createFakeTransfers(
   state: Partial<FakeTransfersState>,
   events: EventEmitter<EngineEvents>,
   listPeers: () => Peer[],
+  getSampleMediaUri: (fileName: string) => string,
 ): { service: TransferService; controls: FakeTransferControls } {
   const transfers = new Map([...(state.transfers ?? [])].reverse().map((transfer) => [transfer.id, transfer]));
   const items = new Map(state.items?.map((item) => [item.id, item]));
@@ -52,6 +54,12 @@ export function createFakeTransfers(
     const transfer = transfers.get(transferId);
     if (transfer === undefined) throw new EngineError('not_found', `transferId ${transferId} is unknown`);
     return transfer;
+  }
+
+  /** An incoming item has the URI of its received file, once it is done. */
+  function resolveLocalUri(item: TransferItem): TransferItem {
+    if (getTransfer(item.transferId).direction === 'out') return item;
+    return { ...item, localUri: item.state === 'done' ? getSampleMediaUri(getSampleFileName(item.name)) : null };
   }
 
   function updateTransfer(transferId: string, changes: Partial<Transfer>, changedItems?: TransferItem[]): void {
@@ -88,7 +96,8 @@ export function createFakeTransfers(
 
   const service: TransferService = {
     listTransfers: () => [...transfers.values()].reverse(),
-    listItems: async (transferId) => [...items.values()].filter((item) => item.transferId === transferId),
+    listItems: async (transferId) =>
+      [...items.values()].filter((item) => item.transferId === transferId).map(resolveLocalUri),
     sendFiles: async (peerIds, { files }) => startTransfers(peerIds, files, null),
     sendText: async (peerIds, text) => startTransfers(peerIds, [], text),
     pauseTransfer: async (id) => updateTransfer(id, { ...STOPPED, state: 'paused', localPauseReason: 'user' }),

@@ -1,7 +1,7 @@
 import type { Transfer } from '@crosslane/core';
 import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../format/durations.ts';
-import { useCountdown } from '../../hooks/use-countdown.ts';
+import { useSecondsUntil } from '../../hooks/use-seconds-until.ts';
 import { useIsPeerOnline } from '../../stores/hooks.ts';
 import { getTransferStatus, type TransferStatus } from './transfer-status.ts';
 
@@ -13,6 +13,6 @@ export function useTransferStatus(transfer: Transfer): TransferStatus {
 /** Returns "Retrying in 8 s", or null when no attempt is scheduled. */
 export function useRetryLabel({ nextRetryAt }: Transfer): string | null {
   const { t } = useTranslation();
-  const seconds = useCountdown(nextRetryAt);
+  const seconds = useSecondsUntil(nextRetryAt);
   return seconds > 0 ? t('transfers.retryingIn', { duration: formatDuration(seconds) }) : null;
 }

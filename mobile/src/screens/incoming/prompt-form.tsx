@@ -13,7 +13,7 @@ import {
   SwitchRow,
   Text,
 } from '../../components/ui/index.ts';
-import { useCountdown } from '../../hooks/use-countdown.ts';
+import { useSecondsUntil } from '../../hooks/use-seconds-until.ts';
 import { createStyles } from '../../theme/index.ts';
 import { OfferSummary } from './offer-summary.tsx';
 
@@ -55,7 +55,7 @@ export function PromptForm({ prompt, queuedCount, onAccept, onDecline }: PromptF
 function Countdown({ expiresAt }: { expiresAt: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const seconds = useCountdown(expiresAt);
+  const seconds = useSecondsUntil(expiresAt);
   return (
     <View role="timer" style={styles.countdown}>
       <ProgressRing progress={(seconds * 1_000) / DEFAULT_TIMING.promptTimeoutMs} size={18} strokeWidth={2.5} />
