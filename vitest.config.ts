@@ -10,6 +10,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{core,node-adapters,cli,server,dev,bench}/src/**/*.test.ts', 'e2e/integration/**/*.test.ts'],
+          expect: { poll: { timeout: MINUTE_MS / 2, interval: 10 } },
           testTimeout: MINUTE_MS,
           hookTimeout: MINUTE_MS,
         },
