@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { GalleryProvider } from './gallery/gallery-provider.tsx';
 import { createNavigationTheme } from './navigation/navigation-theme.ts';
 import { RootNavigator } from './navigation/root-navigator.tsx';
 import { useTheme } from './theme/index.ts';
@@ -9,8 +10,10 @@ export function AppRoot({ appVersion }: { appVersion: string }): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
-    <NavigationContainer theme={navigationTheme}>
-      <RootNavigator appVersion={appVersion} />
-    </NavigationContainer>
+    <GalleryProvider>
+      <NavigationContainer theme={navigationTheme}>
+        <RootNavigator appVersion={appVersion} />
+      </NavigationContainer>
+    </GalleryProvider>
   );
 }

@@ -13,6 +13,7 @@ import { incomingScenarios } from './screens/incoming.ts';
 import { transfersScenarios } from './screens/transfers.ts';
 import { transferDetailScenarios } from './screens/transfer-detail.ts';
 import { inboxScenarios } from './screens/inbox.ts';
+import { mediaViewerScenarios } from './screens/media-viewer.ts';
 
 export const scenarios: Scenario[] = [
   ...welcomeScenarios,
@@ -26,6 +27,7 @@ export const scenarios: Scenario[] = [
   ...transfersScenarios,
   ...transferDetailScenarios,
   ...inboxScenarios,
+  ...mediaViewerScenarios,
   ...settingsScenarios,
   ...accountScenarios,
   ...archiveViewerScenarios,

@@ -8,6 +8,7 @@ import { RepairScreen } from '../screens/device/repair-screen.tsx';
 import { InboxDirectoryScreen } from '../screens/inbox/inbox-directory-screen.tsx';
 import { IncomingPromptScreen } from '../screens/incoming/incoming-prompt-screen.tsx';
 import { usePromptSheetOptions } from '../screens/incoming/use-prompt-sheet-options.ts';
+import { MediaViewerScreen } from '../screens/media-viewer/media-viewer-screen.tsx';
 import { DiscoveryHelpScreen } from '../screens/nearby/discovery-help-screen.tsx';
 import { HotspotScreen } from '../screens/nearby/hotspot-screen.tsx';
 import { ConfirmPairingScreen } from '../screens/pairing/confirm-pairing-screen.tsx';
@@ -69,6 +70,12 @@ export function RootNavigator({ appVersion }: { appVersion: string }): ReactElem
       <Stack.Screen name="IncomingPrompt" component={IncomingPromptScreen} options={promptSheet} />
       <Stack.Screen name="TransferDetail" component={TransferDetailScreen} />
       <Stack.Screen name="InboxDirectory" component={InboxDirectoryScreen} />
+      {/* The back swipe would compete with paging. The viewer closes with a downward swipe instead. */}
+      <Stack.Screen
+        name="MediaViewer"
+        component={MediaViewerScreen}
+        options={{ title: t('media.viewerTitle'), headerShown: false, animation: 'fade', gestureEnabled: false }}
+      />
       <Stack.Screen name="ArchiveViewer" component={ArchiveViewerScreen} />
 
       <Stack.Screen

@@ -1,12 +1,4 @@
-import {
-  createBox,
-  findBox,
-  findDescendant,
-  parseChildren,
-  replaceField,
-  requireBox,
-  updateDescendants,
-} from '../binary/boxes.ts';
+import { createBox, findBox, parseChildren, replaceField, requireBox, updateDescendants } from '../binary/boxes.ts';
 import type { Box } from '../binary/boxes.ts';
 import { ByteCursor, encodeUint, encodeUint32s, readUint } from '../binary/bytes.ts';
 import { skipHeaderTimes } from './movie-header.ts';

@@ -79,6 +79,8 @@ export const ICON_GLYPHS = {
   transfers: { ionicon: 'swap-vertical-outline', symbol: 'arrow.up.arrow.down' },
   video: { ionicon: 'videocam-outline', symbol: 'video' },
   visibility: { ionicon: 'eye-outline', symbol: 'eye' },
+  zoomIn: { ionicon: 'expand-outline', symbol: 'plus.magnifyingglass' },
+  zoomOut: { ionicon: 'contract-outline', symbol: 'minus.magnifyingglass' },
   volumeOff: { ionicon: 'volume-mute', symbol: 'speaker.slash.fill' },
   volumeOn: { ionicon: 'volume-high', symbol: 'speaker.wave.2.fill' },
   warning: { ionicon: 'warning-outline', symbol: 'exclamationmark.triangle' },

@@ -10,6 +10,8 @@ import { accountStrings } from './account.ts';
 import { aboutStrings } from './about.ts';
 import { tabStrings } from './tabs.ts';
 import { fileStrings } from './files.ts';
+import { galleryStrings } from './gallery.ts';
+import { mediaStrings } from './media.ts';
 import { inboxStrings } from './inbox.ts';
 import { incomingStrings } from './incoming.ts';
 import { pickerStrings } from './picker.ts';
@@ -31,6 +33,8 @@ export const englishStrings = {
   about: aboutStrings,
   tabs: tabStrings,
   files: fileStrings,
+  gallery: galleryStrings,
+  media: mediaStrings,
   inbox: inboxStrings,
   incoming: incomingStrings,
   picker: pickerStrings,

@@ -1,0 +1,2 @@
+export * from './gallery-service.ts';
+export type * from './types.ts';

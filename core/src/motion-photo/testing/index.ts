@@ -1,0 +1,3 @@
+export * from './motion-fixtures.ts';
+export * from './movie-fixtures.ts';
+export * from './still-fixtures.ts';
