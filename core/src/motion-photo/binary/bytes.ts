@@ -1,3 +1,5 @@
+import { concatenateBytes } from '../../bytes/concatenate-bytes.ts';
+
 /** The file is damaged, or uses a feature that cannot be edited safely. */
 export class MediaFormatError extends Error {
   override readonly name = 'MediaFormatError';
@@ -78,12 +80,5 @@ export function hasSignature(bytes: Uint8Array, signature: string, offset = 0): 
 
 /** Encodes the strings among `parts` as Latin-1. */
 export function concatBytes(parts: readonly (Uint8Array | string)[]): Uint8Array {
-  const slices = parts.map((part) => (typeof part === 'string' ? encodeLatin1(part) : part));
-  const bytes = new Uint8Array(slices.reduce((length, slice) => length + slice.length, 0));
-  let offset = 0;
-  for (const slice of slices) {
-    bytes.set(slice, offset);
-    offset += slice.length;
-  }
-  return bytes;
+  return concatenateBytes(parts.map((part) => (typeof part === 'string' ? encodeLatin1(part) : part)));
 }

@@ -18,7 +18,7 @@ import {
   sliceSource,
 } from '../binary/byte-source.ts';
 import type { ByteRange, ByteSource } from '../binary/byte-source.ts';
-import { MediaFormatError, concatBytes, encodeUint32s, readUint } from '../binary/bytes.ts';
+import { MediaFormatError, concatBytes, encodeUint32s, hasSignature, readUint } from '../binary/bytes.ts';
 import { addMetadataItem, findMetadataItemId } from './heic-items.ts';
 import { CONSTRUCTION_METHODS, parseItemLocations, replaceItemLocations } from './heic-locations.ts';
 import type { ItemLocation } from './heic-locations.ts';
@@ -31,8 +31,9 @@ interface HeicFile {
   locations: ItemLocation[];
 }
 
+const EXIF_SIGNATURE = 'Exif\0\0';
 /** An Exif item starts with the number of bytes between that field and the TIFF header. */
-const EXIF_PREFIX = concatBytes([encodeUint32s(6), 'Exif\0\0']);
+const EXIF_PREFIX = concatBytes([encodeUint32s(EXIF_SIGNATURE.length), EXIF_SIGNATURE]);
 
 export async function openHeic(source: ByteSource): Promise<Still> {
   const boxes = await listBoxes(source);
@@ -44,12 +45,18 @@ export async function openHeic(source: ByteSource): Promise<Still> {
     maxExifBytes: MAX_METADATA_BYTES - EXIF_PREFIX.length,
     async readBlock(type) {
       const item = await readItem(file, type);
-      return item && type === 'exif' ? item.subarray(4 + readUint(item, 0, 4)) : item;
+      return item && type === 'exif' ? removeExifPrefix(item) : item;
     },
     async replaceBlock(type, block) {
       return openHeic(replaceItem(file, type, type === 'exif' ? concatBytes([EXIF_PREFIX, block]) : block));
     },
   };
+}
+
+/** Some writers include the signature without counting it. */
+function removeExifPrefix(item: Uint8Array): Uint8Array {
+  const block = item.subarray(4 + readUint(item, 0, 4));
+  return hasSignature(block, EXIF_SIGNATURE) ? block.subarray(EXIF_SIGNATURE.length) : block;
 }
 
 async function readItem({ source, metaChildren, locations }: HeicFile, type: MetadataType): Promise<Uint8Array | null> {
