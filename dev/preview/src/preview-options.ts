@@ -17,7 +17,7 @@ export interface PreviewOptions {
 export function parsePreviewOptions(queryString: string): PreviewOptions {
   const query = new URLSearchParams(queryString);
   return {
-    platform: query.get('platform') === 'android' ? 'android' : 'ios',
+    platform: query.get('theme') === 'android' ? 'android' : 'ios',
     fontScale: Number(query.get('fontScale')) || 1,
     scenarioName: query.get('scenario'),
     hostUrl: query.get('host') ?? process.env.EXPO_PUBLIC_DEV_HOST_URL ?? null,
@@ -26,7 +26,7 @@ export function parsePreviewOptions(queryString: string): PreviewOptions {
 }
 
 /** Returns the current URL with one query parameter replaced. */
-export function getUrlWithOption(name: 'platform' | 'fontScale' | 'frame', value: string): string {
+export function getUrlWithOption(name: 'theme' | 'fontScale' | 'frame', value: string): string {
   const url = new URL(location.href);
   url.searchParams.set(name, value);
   return url.href;

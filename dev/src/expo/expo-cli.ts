@@ -1,7 +1,7 @@
+import { createRequire } from 'node:module';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 
-export const EXPO_CLI_PATH = fileURLToPath(import.meta.resolve('expo/bin/cli'));
+export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 export const PREVIEW_DIRECTORY = path.resolve(import.meta.dirname, '../../preview');
 export const MOBILE_DIRECTORY = path.resolve(import.meta.dirname, '../../../mobile');
 

@@ -9,21 +9,37 @@ export interface ScenarioOptions {
   fontScale?: number;
 }
 
+async function showScenario(page: Page, scenarioName: string, options: ScenarioOptions): Promise<void> {
+  const isAppRunning = await page.evaluate(
+    () => 'scenarioControls' in globalThis && !document.querySelector('#root:empty'),
+  );
+  if (isAppRunning) {
+    await page.mouse.move(0, 0);
+    await page.mouse.up();
+    await page.evaluate((name) => scenarioControls.showScenario(name), scenarioName);
+  } else {
+    const { previewUrl, platform, fontScale = 1 } = options;
+    const query = { scenario: scenarioName, theme: platform, fontScale: String(fontScale), frame: 'none' };
+    await page.goto(`${previewUrl}?${new URLSearchParams(query).toString()}`);
+  }
+  await page.getByRole('button').first().waitFor();
+}
+
 function runStep(page: Page, step: ScenarioStep, stepIndex: number): Promise<void> {
   if ('press' in step) return pressControl(page, step.press);
   if ('longPress' in step) return holdControl(page, step.longPress);
   if ('swipeLeft' in step) return swipeControlLeft(page, step.swipeLeft);
   if ('type' in step) return typeText(page, step.into, step.type);
   if ('waitFor' in step) return waitForText(page, step.waitFor);
-  return page.evaluate((index) => runScenarioStep(index), stepIndex);
+  return page.evaluate((index) => scenarioControls.runStep(index), stepIndex);
 }
 
-/** Loads the scenario, performs its steps, and waits for its expected text, fonts and images. */
+/**
+ * Shows the scenario, performs its steps, and waits for its expected text, fonts and images. Every call with one
+ * `page` must pass the same `options`.
+ */
 export async function runScenario(page: Page, scenario: Scenario, options: ScenarioOptions): Promise<void> {
-  const { previewUrl, platform, fontScale = 1 } = options;
-  const query = { scenario: getScenarioName(scenario), platform, fontScale: String(fontScale), frame: 'none' };
-  await page.goto(`${previewUrl}?${new URLSearchParams(query).toString()}`);
-  await page.getByRole('button').first().waitFor();
+  await showScenario(page, getScenarioName(scenario), options);
   for (const [stepIndex, step] of scenario.steps.entries()) await runStep(page, step, stepIndex);
   await waitForText(page, scenario.expectedText);
   await page.evaluate(async () => {

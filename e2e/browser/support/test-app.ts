@@ -42,7 +42,7 @@ export async function startTestHost({ serverUrl, timing }: TestAppOptions = {}):
 }
 
 export function getAppUrl(host: DevHost, platform = 'ios'): string {
-  return `${inject('previewUrl')}?${new URLSearchParams({ host: host.url, platform }).toString()}`;
+  return `${inject('previewUrl')}?${new URLSearchParams({ host: host.url, theme: platform }).toString()}`;
 }
 
 /** Opens a new installation of the app with the real engine and one peer, and passes the Welcome screen. */

@@ -40,7 +40,7 @@ export function ControlPanel({ controls, options }: ControlPanelProps): ReactEle
           <OptionButtons
             labels={{ ios: 'iOS', android: 'Android' }}
             selectedValue={options.platform}
-            onSelect={(platform) => location.assign(getUrlWithOption('platform', platform))}
+            onSelect={(platform) => location.assign(getUrlWithOption('theme', platform))}
           />
           <OptionButtons
             labels={{ '1': '100% text', '2': '200% text' }}

@@ -72,6 +72,7 @@
   margin: 8px 10px 20px;
   color: var(--system-text-secondary);
   font-size: 15px;
+  white-space: pre-line;
 }
 
 .dialog form {
