@@ -74,6 +74,7 @@ export function toTransferItem(item: Item, transfer: TransferRecord, fileSystem:
     directoryPath: offered.directoryPath,
     mime: getMimeType(offered.name, offered.mime),
     size: item.size,
+    modifiedAt: offered.modifiedAt,
     sha256: item.sha256,
     chunkSize: transfer.chunkSize,
     chunksDone: item.chunks.toBase64(),

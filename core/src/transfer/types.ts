@@ -77,6 +77,7 @@ export interface TransferItem {
   directoryPath: string;
   mime: string;
   size: number;
+  modifiedAt: number | null;
   sha256: string | null;
   chunkSize: number;
   /** Base64 bitmap of the chunks that the receiver has written. */

@@ -36,7 +36,13 @@ export class ItemMover {
   /** Sets the `location` of each item that arrives, and leaves it null for each that cannot be moved. */
   async moveItems(items: readonly Item[]): Promise<void> {
     await this.context.lockOutputDirectories(async () => {
-      for (let remaining = items; remaining.length > 0;) remaining = await this.moveToNewLocations(remaining);
+      try {
+        for (let remaining = items; remaining.length > 0;) remaining = await this.moveToNewLocations(remaining);
+      } catch (error) {
+        // The planner still counts the names of the unmoved items as used.
+        this.planner = null;
+        throw error;
+      }
     });
     const directories = listAncestorDirectories(items.flatMap((item) => item.location ?? []));
     await this.context.adapters.fileSystem.syncLocations(directories);

@@ -1,6 +1,6 @@
 import { mapInBatches, yieldToEventLoop } from '../../concurrency/batches.ts';
 import { ChunkBitmap } from '../../protocol/chunk-bitmap.ts';
-import { createUnexpectedMessageError } from '../../protocol/errors.ts';
+import { ConnectionError, createUnexpectedMessageError } from '../../protocol/errors.ts';
 import type { FrameConnection } from '../../protocol/frame-connection.ts';
 import type { MessageOf } from '../../protocol/messages.ts';
 import { checkItemSize, createOfferMessages } from '../../protocol/offer.ts';
@@ -47,9 +47,8 @@ export async function readAnswer(
       continue;
     }
     if (message.type === 'pause') {
-      // The receiver's disk is too full to get as far as `accept`. It closes the connection next.
       if (transfer.record.acceptedAt !== null) transfer.setPauseReasons({ peerPauseReason: message.reason });
-      continue;
+      throw new ConnectionError(`receiver paused with reason ${message.reason} in place of accept`);
     }
     if (message.type !== 'accept') throw createUnexpectedMessageError(message.type, 'before accept');
     for (const [itemId, bitmap] of Object.entries(message.have)) state.bitmaps.set(transfer.getItem(itemId), bitmap);

@@ -94,6 +94,8 @@ export class SenderSession {
   private applyPeerPause(peerPauseReason: PauseReason | null): void {
     this.transfer.setPauseReasons({ peerPauseReason });
     this.updateChunkFlow();
+    // A receiver with a full disk has dropped chunks, and only a new `accept` can tell which.
+    if (peerPauseReason === 'not_enough_space') this.connection.close();
   }
 
   private updateChunkFlow(): void {
