@@ -11,6 +11,8 @@ const TRANSFORMED_PACKAGES = [
   'react-error-boundary',
   '@scure',
   '@noble',
+  '@peculiar',
+  'asn1js',
   'mime',
   'modern-tar',
   'p-limit',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { MyDevicesScreen } from '../screens/account/my-devices-screen.tsx';
 import { SignInScreen } from '../screens/account/sign-in-screen.tsx';
 import { ArchiveViewerScreen } from '../screens/archive-viewer/archive-viewer-screen.tsx';
@@ -32,6 +33,8 @@ import { getLargeTitleOptions, getSheetOptions, getStackOptions } from './screen
 import { TabNavigator } from './tab-navigator.tsx';
 import { useStackNavigator } from './use-stack-navigator.ts';
 
+const TALL_SHEET_HEIGHT = 730;
+
 export function RootNavigator({ appVersion }: { appVersion: string }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
@@ -39,7 +42,8 @@ export function RootNavigator({ appVersion }: { appVersion: string }): ReactElem
   const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
   const isSignedIn = useAccountState().account !== null;
   const promptSheet = usePromptSheetOptions();
-  const tallSheet = getSheetOptions(theme, [0.88, 1]);
+  const { height, fontScale } = useWindowDimensions();
+  const tallSheet = getSheetOptions(theme, [Math.min(1, (TALL_SHEET_HEIGHT * Math.max(1, fontScale)) / height)]);
 
   if (!hasCompletedOnboarding) {
     return (

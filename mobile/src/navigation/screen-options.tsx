@@ -29,7 +29,10 @@ export function getLargeTitleOptions(theme: Theme, title: string): NativeStackNa
   };
 }
 
-/** `detents` are ascending fractions of the available height. The sheet opens at the first. */
+/**
+ * `detents` are ascending fractions of the available height. Android lays the content out for the last one, so a sheet
+ * with an `ActionBar` must have only one.
+ */
 export function getSheetOptions({ colors, isGlass, radii }: Theme, detents: number[]): NativeStackNavigationOptions {
   return {
     presentation: 'formSheet',

@@ -7,6 +7,7 @@ import { useTabBarInset, type IconName } from '../components/ui/index.ts';
 import { useOngoingTransferCount } from '../stores/hooks.ts';
 import { createStyles, useTheme } from '../theme/index.ts';
 import type { TabParamList } from './routes.ts';
+import { TabBarBackdrop } from './tab-bar-backdrop.tsx';
 import { TabBarItem } from './tab-bar-item.tsx';
 
 const TAB_ICONS: Record<keyof TabParamList, { default: IconName; selected: IconName }> = {
@@ -55,9 +56,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   }
   const Capsule = isGlass ? GlassView : View;
   return (
-    <Capsule role="tablist" style={[styles.capsule, !isGlass && styles.opaque, { bottom, width }]}>
-      {items}
-    </Capsule>
+    <>
+      <TabBarBackdrop />
+      <Capsule role="tablist" style={[styles.capsule, !isGlass && styles.opaque, { bottom, width }]}>
+        {items}
+      </Capsule>
+    </>
   );
 }
 

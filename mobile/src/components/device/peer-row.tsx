@@ -8,7 +8,7 @@ import { formatTimeAgo } from '../../format/dates.ts';
 import { joinDetails } from '../../format/details.ts';
 import { useActivePeerTransfer } from '../../stores/hooks.ts';
 import { createStyles } from '../../theme/index.ts';
-import { Badge, Checkbox, Separator, Touchable } from '../ui/index.ts';
+import { Badge, Checkbox, Icon, Separator, Touchable } from '../ui/index.ts';
 import { DeviceRowContent, type DeviceStatus } from './device-row-content.tsx';
 
 interface PeerRowProps {
@@ -49,11 +49,13 @@ export const PeerRow = memo(function PeerRow({
           badge={routeLabel && <Badge label={routeLabel} tone={peer.route === 'remote' ? 'accent' : 'neutral'} />}
         />
       </Touchable>
-      {!hasIdentityChanged && (
-        <View style={styles.checkbox}>
+      <View style={[styles.accessory, hasIdentityChanged && styles.inert]}>
+        {hasIdentityChanged ? (
+          <Icon name="chevronRight" color="textTertiary" />
+        ) : (
           <Checkbox value={isSelected} label={t('device.select', { name })} onPress={() => onToggle(peer)} />
-        </View>
-      )}
+        )}
+      </View>
       {hasSeparator && <Separator style={styles.separator} />}
     </View>
   );
@@ -75,7 +77,8 @@ function getPeerStatus(t: TFunction, peer: Peer, transfer: Transfer | undefined)
 const useStyles = createStyles(({ sizes, spacing }) => ({
   row: { justifyContent: 'center' },
   button: { paddingLeft: spacing.pageGutter, paddingRight: sizes.minTouchTarget + spacing.sm },
-  checkbox: { position: 'absolute', right: 0, paddingRight: spacing.pageGutter },
+  inert: { pointerEvents: 'none' },
+  accessory: { position: 'absolute', right: 0, paddingRight: spacing.pageGutter },
   separator: {
     position: 'absolute',
     bottom: 0,

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useTheme } from '../../theme/index.ts';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles } from '../../theme/index.ts';
 
 export function Separator({ inset = 0, style }: { inset?: number; style?: StyleProp<ViewStyle> }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View style={[{ height: StyleSheet.hairlineWidth, marginLeft: inset, backgroundColor: colors.separator }, style]} />
-  );
+  const styles = useStyles();
+  return <View style={[styles.line, { marginLeft: inset }, style]} />;
 }
+
+const useStyles = createStyles(({ colors, isDark }) => ({
+  line: { height: 1, opacity: isDark ? 0.8 : 0.55, backgroundColor: colors.separator },
+}));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
+import { Switch } from 'react-native';
 import { useTheme } from '../../theme/index.ts';
 import { FormRow } from './form-row.tsx';
 
@@ -18,16 +18,14 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps):
       title={title}
       subtitle={subtitle}
       trailing={
-        <View hitSlop={spacing.sm}>
-          <Switch
-            aria-label={title}
-            value={value}
-            onValueChange={onChange}
-            hitSlop={spacing.sm}
-            trackColor={{ true: colors.accent, false: isAndroid ? colors.fill : undefined }}
-            thumbColor={isAndroid ? androidThumbColor : undefined}
-          />
-        </View>
+        <Switch
+          aria-label={title}
+          value={value}
+          onValueChange={onChange}
+          hitSlop={spacing.sm}
+          trackColor={{ true: colors.accent, false: colors.separator }}
+          thumbColor={isAndroid ? androidThumbColor : undefined}
+        />
       }
     />
   );

@@ -8,10 +8,12 @@ import { useConfirmation } from '../../hooks/use-confirmation.ts';
 import { useRunAction } from '../../hooks/use-run-action.ts';
 import { useRootNavigation, type RootScreenProps } from '../../navigation/routes.ts';
 import { usePeer } from '../../stores/hooks.ts';
+import { ConnectionAlternatives } from '../nearby/connection-alternatives.tsx';
 import { DeviceHeading } from './device-heading.tsx';
+import { FingerprintComparison } from './fingerprint-comparison.tsx';
 import { SendTiles } from './send-tiles.tsx';
 
-export function DeviceScreen({ route, navigation }: RootScreenProps<'Device'>): ReactElement {
+export function DeviceScreen({ route }: RootScreenProps<'Device'>): ReactElement {
   const { t } = useTranslation();
   const peer = usePeer(route.params.peerId);
   // The engine drops a peer that is not pinned when it goes offline. The sheet must still show which one it was.
@@ -20,18 +22,21 @@ export function DeviceScreen({ route, navigation }: RootScreenProps<'Device'>): 
   return (
     <Sheet>
       <SheetHeader />
-      <ScrollColumn hasBottomInset>
-        {shownPeer && <DeviceHeading peer={shownPeer} />}
-        {peer ? (
-          <PeerActions peer={peer} />
-        ) : (
-          <Banner
-            title={t('device.unavailableNotice.title')}
-            message={t('device.unavailableNotice.message')}
-            action={{ label: t('nearby.help.alternativesTitle'), onPress: () => navigation.replace('DiscoveryHelp') }}
-          />
-        )}
-      </ScrollColumn>
+      {peer?.changedFingerprint ? (
+        <FingerprintComparison peer={peer} newFingerprint={peer.changedFingerprint} />
+      ) : (
+        <ScrollColumn hasBottomInset>
+          {shownPeer && <DeviceHeading peer={shownPeer} />}
+          {peer ? (
+            <PeerActions peer={peer} />
+          ) : (
+            <>
+              <Banner title={t('device.unavailableNotice.title')} message={t('device.unavailableNotice.message')} />
+              <ConnectionAlternatives hasScanOption />
+            </>
+          )}
+        </ScrollColumn>
+      )}
     </Sheet>
   );
 }
@@ -58,28 +63,15 @@ function PeerActions({ peer }: { peer: Peer }): ReactElement {
 
   return (
     <>
-      {peer.changedFingerprint === null ? (
-        <>
-          <SendTiles peer={peer} />
-          <FormGroup footer={t('device.trustFooter')}>
-            <SwitchRow
-              title={t('device.trust')}
-              value={peer.trusted}
-              onChange={(trusted) => runAction(() => engine.peers.setTrusted(peer.id, trusted))}
-            />
-          </FormGroup>
-          <FingerprintGroup fingerprint={peer.fingerprint} deviceName={peer.name} />
-        </>
-      ) : (
-        <Banner
-          title={t('device.identityChanged')}
-          message={t('device.repair.message', { name })}
-          action={{
-            label: t('device.repair.confirm'),
-            onPress: () => navigation.replace('Repair', { peerId: peer.id }),
-          }}
+      <SendTiles peer={peer} />
+      <FormGroup footer={t('device.trustFooter')}>
+        <SwitchRow
+          title={t('device.trust')}
+          value={peer.trusted}
+          onChange={(trusted) => runAction(() => engine.peers.setTrusted(peer.id, trusted))}
         />
-      )}
+      </FormGroup>
+      <FingerprintGroup fingerprint={peer.fingerprint} deviceName={peer.name} />
       {peer.isPinned && (
         <FormGroup>
           <FormRow title={t('device.forget.action')} titleColor="danger" onPress={() => runAction(unpairPeer)} />

@@ -29,7 +29,12 @@ export function SendTiles({ peer }: { peer: Peer }): ReactElement {
   return (
     <View style={styles.section}>
       {peer.route === null ? (
-        <Banner icon="clock" title={t('device.offlineNotice.title')} message={t('device.offlineNotice.message')} />
+        <Banner
+          tone="info"
+          icon="clock"
+          title={t('device.offlineNotice.title')}
+          message={t('device.offlineNotice.message')}
+        />
       ) : (
         <View style={styles.connection}>
           <IconLabel icon={peer.route === 'lan' ? 'wifi' : 'globe'} label={t(`device.route.${peer.route}`)} />

@@ -8,7 +8,7 @@ import { useLocalDevice } from '../../stores/hooks.ts';
 import { createStyles, useTheme } from '../../theme/index.ts';
 import { NumberedSteps } from './numbered-steps.tsx';
 
-export function HotspotGuide(): ReactElement {
+export function HotspotGuide({ hasArtwork }: { hasArtwork: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isAndroid } = useTheme();
@@ -18,7 +18,7 @@ export function HotspotGuide(): ReactElement {
   return (
     <View style={styles.guide}>
       <View style={styles.hero}>
-        <Artwork name="hotspot" />
+        {hasArtwork && <Artwork name="hotspot" />}
         <Text role="heading" variant="heading" align="center" style={styles.title}>
           {t('nearby.hotspot.title')}
         </Text>

@@ -9,7 +9,7 @@ export function HotspotScreen(): ReactElement {
     <Sheet>
       <SheetHeader />
       <ScrollColumn hasBottomInset contentStyle={styles.content}>
-        <HotspotGuide />
+        <HotspotGuide hasArtwork />
       </ScrollColumn>
     </Sheet>
   );

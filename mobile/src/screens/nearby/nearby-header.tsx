@@ -24,7 +24,7 @@ export function NearbyHeader({ hasOnlinePeers, hasKnownPeers }: NearbyHeaderProp
     return (
       <View style={[styles.column, !hasOnlinePeers && styles.centered]}>
         {isCellular && <CellularBanner hasHotspotAction={hasOnlinePeers} />}
-        {hasOnlinePeers ? <ConnectActions /> : <HotspotGuide />}
+        {hasOnlinePeers ? <ConnectActions /> : <HotspotGuide hasArtwork={!isCellular} />}
       </View>
     );
   }

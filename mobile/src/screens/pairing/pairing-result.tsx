@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeviceHero } from '../../components/device/device-hero.tsx';
 import { FingerprintGroup } from '../../components/device/fingerprint-words.tsx';
-import { ActionBar, Button, LoadingState, ScrollColumn } from '../../components/ui/index.ts';
+import { ActionBar, Button, ScrollColumn, Spinner } from '../../components/ui/index.ts';
 import { useRootNavigation } from '../../navigation/routes.ts';
 import { useNetworkStatus } from '../../stores/hooks.ts';
 import { createStyles } from '../../theme/index.ts';
@@ -19,7 +19,18 @@ export function PairingResult({ attempt, onRetry }: { attempt: PairingAttempt; o
   const { info } = attempt;
   const name = toDisplayText(info.name);
 
-  if (attempt.status === 'connecting') return <LoadingState label={t('pairing.connecting', { name })} />;
+  if (attempt.status === 'connecting') {
+    return (
+      <ScrollColumn hasBottomInset contentStyle={styles.content}>
+        <DeviceHero
+          device={info}
+          title={t('pairing.connecting.title', { name })}
+          message={t('pairing.connecting.message')}
+        />
+        <Spinner size="large" />
+      </ScrollColumn>
+    );
+  }
   if (attempt.status === 'paired') {
     return (
       <>

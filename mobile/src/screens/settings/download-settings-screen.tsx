@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
 import { useAdapters } from '../../app-context.tsx';
 import { FormGroup, FormRow, ScrollColumn } from '../../components/ui/index.ts';
-import { useRunAction } from '../../hooks/use-run-action.ts';
 import { useSetting } from '../../stores/hooks.ts';
 import { useUpdateSettings } from './use-update-settings.ts';
 
@@ -32,8 +32,8 @@ export function DownloadSettingsScreen(): ReactElement {
 
 function LocationGroup(): ReactElement {
   const { t } = useTranslation();
-  const { pickOutputDirectory } = useAdapters().pickers;
-  const runAction = useRunAction();
+  const { pickers, logError } = useAdapters();
+  const { pickOutputDirectory } = pickers;
   const updateSettings = useUpdateSettings();
   const outputDirectory = useSetting('outputDirectory');
 
@@ -49,11 +49,17 @@ function LocationGroup(): ReactElement {
     );
   }
 
-  const changeDirectory = (): void =>
-    runAction(async () => {
-      const directory = await pickOutputDirectory();
-      if (directory) updateSettings({ outputDirectory: directory });
-    });
+  const changeDirectory = (): void => {
+    pickOutputDirectory().then(
+      (directory) => {
+        if (directory) updateSettings({ outputDirectory: directory });
+      },
+      (error: unknown) => {
+        logError(error);
+        toast.error(t('settings.download.unusableDirectory'));
+      },
+    );
+  };
 
   return (
     <FormGroup title={t('settings.download.locationTitle')}>

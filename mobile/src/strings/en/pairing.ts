@@ -30,7 +30,7 @@ export const pairingStrings = {
       },
     },
   },
-  connecting: 'Connecting to {{name}}…',
+  connecting: { title: 'Connecting to {{name}}…', message: 'Keep Crosslane open on both devices.' },
   paired: {
     title: 'Paired with {{name}}',
     message: 'It’s in Nearby now, and Crosslane checks its identity on every transfer.',

@@ -21,6 +21,7 @@ export const settingsStrings = {
     appStorage: { title: 'Inside Crosslane', subtitle: 'Deleted if you uninstall the app' },
     pickedDirectory: 'Other apps can see these files',
     pickDirectory: 'Choose a folder…',
+    unusableDirectory: 'Crosslane can’t use that folder. Choose a folder on this device.',
   },
   visibility: {
     title: 'Visible to',
