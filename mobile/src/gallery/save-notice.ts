@@ -9,7 +9,7 @@ const PROBLEM_OUTCOMES = [
   'missing',
   'not_enough_space',
 ] as const;
-const PROBLEM_DURATION_MS = 10_000;
+const PROBLEM_TOAST_OPTIONS = { duration: 10_000, closeButton: true };
 
 export interface SaveNotice {
   tone: 'success' | 'warning' | 'error';
@@ -38,5 +38,5 @@ export function createSaveNotice(summary: SaveSummary): SaveNotice | null {
 }
 
 export function showSaveNotice({ tone, title, description }: SaveNotice): void {
-  toast[tone](title, { description, duration: tone === 'success' ? undefined : PROBLEM_DURATION_MS });
+  toast[tone](title, { description, ...(tone !== 'success' && PROBLEM_TOAST_OPTIONS) });
 }

@@ -20,7 +20,7 @@ interface GallerySave {
 }
 
 /** A screen that uses this hook also renders `GalleryAccessBanner`, which reports denied access. */
-export function useGallerySave(): GallerySave {
+export function useGallerySave({ hasSuccessToast = true } = {}): GallerySave {
   const { t } = useTranslation();
   const service = useGalleryService();
   const { haptics, mediaLibrary } = useAdapters();
@@ -49,7 +49,8 @@ export function useGallerySave(): GallerySave {
     try {
       const summary = await service.saveEntries(await omitPossibleDuplicates(entries), setProgress);
       const notice = summary && createSaveNotice(summary);
-      if (notice) showSaveNotice(notice);
+      const isPlainSuccess = notice?.tone === 'success' && summary?.saved !== undefined;
+      if (notice && (hasSuccessToast || !isPlainSuccess)) showSaveNotice(notice);
       if (summary === null || notice?.tone === 'error') haptics.playFeedback('error');
       else if (notice) haptics.playFeedback('success');
     } catch (error) {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, MAX_BAR_FONT_SCALE, Text, Touchable } from '../../components/ui/index.ts';
 import { createStyles } from '../../theme/index.ts';
 import type { MotionPlayback } from './use-motion-playback.ts';
@@ -24,11 +24,12 @@ export function MotionControls({ playback, content, layout }: MotionControlsProp
   const frame = {
     top: Math.max(contentTop, topBarHeight),
     bottom: Math.max(pageHeight - contentTop - content.height, bottomBarHeight),
+    left: (viewport.width - content.width) / 2,
     width: content.width,
   };
   const badgeColor = isPlaying ? 'mediaBackground' : 'onMedia';
   return (
-    <View style={[styles.overlay, frame]}>
+    <View style={[overlay, frame]}>
       <Touchable
         aria-label={t(isPlaying ? 'media.stopMotion' : 'media.playMotion')}
         onPress={isPlaying ? stopPlayback : startPlayback}
@@ -52,8 +53,11 @@ export function MotionControls({ playback, content, layout }: MotionControlsProp
   );
 }
 
+const { overlay } = StyleSheet.create({
+  overlay: { position: 'absolute', justifyContent: 'space-between', pointerEvents: 'box-none' },
+});
+
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  overlay: { position: 'absolute', alignSelf: 'center', justifyContent: 'space-between', pointerEvents: 'box-none' },
   badgeTarget: { alignSelf: 'flex-start', padding: spacing.lg, borderRadius: radii.full },
   capsule: { borderRadius: radii.full, backgroundColor: colors.mediaScrim },
   badge: {

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet, type ImageStyle } from 'react-native';
 import {
   useCompetingGestures,
   useExclusiveGestures,
@@ -15,12 +15,12 @@ import { PageSurface } from './page-surface.tsx';
 import { useDismissGesture } from './use-dismiss-gesture.ts';
 import { useMotionPlayback } from './use-motion-playback.ts';
 import { useZoomGestures } from './use-zoom-gestures.ts';
-import { fitAspectRatio } from './viewer-layout.ts';
+import { MAX_TAP_DISTANCE, fitAspectRatio, type Size } from './viewer-layout.ts';
 
 const PRESS_TO_PLAY_DELAY_MS = 220;
 const DEFAULT_ASPECT_RATIO = 3 / 4;
-/** Bounds the bitmap of a zoomed photo: a 200-megapixel original would not fit in memory. */
-const DETAIL_SCALE = 3;
+/** Bounds each side of the bitmap of a zoomed photo: a 200-megapixel original would not fit in memory. */
+const MAX_DETAIL_PIXELS = 4096;
 
 interface PhotoPageProps extends PageProps {
   isZoomed: boolean;
@@ -37,7 +37,7 @@ export function PhotoPage(props: PhotoPageProps): ReactElement {
 
   const zoom = useZoomGestures({ content, viewport, isZoomed, onZoomChange });
   const dismiss = useDismissGesture(!isZoomed, onDismiss);
-  const singleTap = useTapGesture({ runOnJS: true, onActivate: onTap });
+  const singleTap = useTapGesture({ maxDistance: MAX_TAP_DISTANCE, runOnJS: true, onActivate: onTap });
   const longPress = useLongPressGesture({
     enabled: canMove,
     runOnJS: true,
@@ -65,7 +65,7 @@ export function PhotoPage(props: PhotoPageProps): ReactElement {
             onError={onError}
             style={StyleSheet.absoluteFill}
           />
-          {isZoomed && <Image {...imageProps} style={styles.detail} />}
+          {isZoomed && <Image {...imageProps} style={getDetailStyle(content)} />}
           {motion.uri !== null && (
             <MotionVideo
               uri={motion.uri}
@@ -82,13 +82,10 @@ export function PhotoPage(props: PhotoPageProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  layers: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  // An image is decoded at its layout size, so this one is laid out large and scaled back.
-  detail: {
-    position: 'absolute',
-    width: `${DETAIL_SCALE * 100}%`,
-    height: `${DETAIL_SCALE * 100}%`,
-    transform: [{ scale: 1 / DETAIL_SCALE }],
-  },
-});
+/** An image is decoded at its layout size, so the sharp layer is laid out large and scaled back to `content`. */
+function getDetailStyle({ width, height }: Size): ImageStyle {
+  const scale = MAX_DETAIL_PIXELS / PixelRatio.getPixelSizeForLayoutSize(Math.max(width, height));
+  return { position: 'absolute', width: width * scale, height: height * scale, transform: [{ scale: 1 / scale }] };
+}
+
+const styles = StyleSheet.create({ layers: { flex: 1, alignItems: 'center', justifyContent: 'center' } });

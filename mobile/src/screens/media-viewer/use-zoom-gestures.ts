@@ -10,7 +10,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming, type AnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Size, Viewport } from './viewer-layout.ts';
+import { MAX_TAP_DISTANCE, type Size, type Viewport } from './viewer-layout.ts';
 import { IDENTITY_TRANSFORM, clampTransform, scaleAroundPoint, type ZoomTransform } from './zoom-transform.ts';
 
 const ZOOMED_SCALE = 2.5;
@@ -68,6 +68,7 @@ export function useZoomGestures({ content, viewport, isZoomed, onZoomChange }: Z
   });
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
+    maxDistance: MAX_TAP_DISTANCE,
     onActivate: ({ x, y }) =>
       settleTransform(
         isZoomed ? IDENTITY_TRANSFORM : scaleAroundPoint(IDENTITY_TRANSFORM, ZOOMED_SCALE, x, y, viewport),

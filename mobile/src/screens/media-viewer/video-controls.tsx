@@ -67,12 +67,15 @@ export function VideoControls({ player, bottom }: { player: VideoPlayer; bottom:
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   container: {
     position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    marginBottom: 2 * spacing.xl,
     paddingHorizontal: spacing.pageGutter,
   },
   capsule: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.xxs,

@@ -8,6 +8,7 @@ import { PageSurface } from './page-surface.tsx';
 import { PlayerView } from './player-view.tsx';
 import { useDismissGesture } from './use-dismiss-gesture.ts';
 import { VideoControls } from './video-controls.tsx';
+import { MAX_TAP_DISTANCE } from './viewer-layout.ts';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.1;
 
@@ -28,7 +29,10 @@ function VideoPlayback(props: PageProps): ReactElement {
     newPlayer.play();
   });
   const dismiss = useDismissGesture(true, onDismiss);
-  const gesture = useCompetingGestures(dismiss.gesture, useTapGesture({ runOnJS: true, onActivate: onTap }));
+  const gesture = useCompetingGestures(
+    dismiss.gesture,
+    useTapGesture({ maxDistance: MAX_TAP_DISTANCE, runOnJS: true, onActivate: onTap }),
+  );
   return (
     <>
       <PageSurface {...props} gesture={gesture} style={dismiss.style}>

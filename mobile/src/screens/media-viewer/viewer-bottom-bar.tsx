@@ -1,6 +1,6 @@
 import type { MediaItem } from '@crosslane/core/gallery';
 import { getItemFiles } from '@crosslane/core/motion-photo';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { SlideInDown, SlideOutDown } from 'react-native-reanimated';
@@ -22,16 +22,17 @@ export function ViewerBottomBar({ item, paddingBottom, children }: ViewerBottomB
   const { t } = useTranslation();
   const styles = useStyles();
   const { shareEntry, deleteEntries } = useFileActions();
+  // The banner covers part of the item, so it stays with the item that the user tried to save.
+  const [attemptedEntryId, setAttemptedEntryId] = useState<string | null>(null);
+  const { id } = item.file;
   return (
     <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={styles.container}>
-      <View style={styles.column}>
-        <GalleryAccessBanner style={styles.banner} />
-      </View>
+      <View style={styles.column}>{attemptedEntryId === id && <GalleryAccessBanner style={styles.banner} />}</View>
       <View style={[styles.bar, { paddingBottom }]}>
         {children}
         <View style={[styles.column, styles.actions]}>
           <IconButton icon="share" label={t('common.share')} onPress={() => void shareEntry(item.file)} />
-          <SaveButton key={item.file.id} item={item} />
+          <SaveButton key={id} item={item} onAttempt={() => setAttemptedEntryId(id)} />
           <IconButton icon="delete" label={t('common.delete')} onPress={() => void deleteEntries(getItemFiles(item))} />
         </View>
       </View>
@@ -40,10 +41,11 @@ export function ViewerBottomBar({ item, paddingBottom, children }: ViewerBottomB
 }
 
 /** Stays enabled after a save, so that an asset that was deleted from the gallery can be saved again. */
-function SaveButton({ item }: { item: MediaItem }): ReactElement {
+function SaveButton({ item, onAttempt }: { item: MediaItem; onAttempt: () => void }): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const { saveEntries, isSaving } = useGallerySave();
+  // The button confirms the save itself. A toast would cover Close.
+  const { saveEntries, isSaving } = useGallerySave({ hasSuccessToast: false });
   const entries = getItemFiles(item);
   const isSaved = entries.every((entry) => entry.savedToGallery);
   const label = t(isSaved ? 'files.savedToGallery' : 'files.saveToGallery');
@@ -55,7 +57,7 @@ function SaveButton({ item }: { item: MediaItem }): ReactElement {
       label={isLargeText ? t(isSaved ? 'media.saved' : 'common.save') : label}
       accessibilityLabel={label}
       isLoading={isSaving}
-      onPress={() => void saveEntries(entries)}
+      onPress={() => void saveEntries(entries).then(onAttempt)}
     />
   );
 }
@@ -75,5 +77,5 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     justifyContent: 'space-between',
     height: sizes.minTouchTarget,
   },
-  banner: { marginBottom: spacing.xs },
+  banner: { marginBottom: 2 * spacing.xl },
 }));

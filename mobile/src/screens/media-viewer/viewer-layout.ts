@@ -3,6 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/index.ts';
 
 export const FILMSTRIP_HEIGHT = 52;
+/** A touch that travels further is a swipe. */
+export const MAX_TAP_DISTANCE = 24;
 
 export interface Size {
   width: number;
