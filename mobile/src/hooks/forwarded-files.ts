@@ -1,9 +1,23 @@
-import type { FileInfo, InboxEntry, SourceFile } from '@crosslane/core';
+import type { FileInfo, FileSystemAdapter, InboxEntry, SourceFile } from '@crosslane/core';
 import type { SourceResolver } from '../platform/pickers.ts';
 
 export interface ExistingEntry {
   entry: InboxEntry;
   info: FileInfo;
+}
+
+/** Separates the entries whose file exists from those whose file was moved or deleted outside the app. */
+export async function checkEntries(
+  fileSystem: FileSystemAdapter,
+  entries: readonly InboxEntry[],
+): Promise<{ existingEntries: ExistingEntry[]; missingEntries: InboxEntry[] }> {
+  const results = await Promise.all(
+    entries.map(async (entry) => ({ entry, info: await fileSystem.getInfo(entry.location) })),
+  );
+  return {
+    existingEntries: results.filter((result): result is ExistingEntry => result.info !== null),
+    missingEntries: results.filter(({ info }) => info === null).map(({ entry }) => entry),
+  };
 }
 
 /**

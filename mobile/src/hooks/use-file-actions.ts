@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { useAdapters, useEngine } from '../app-context.tsx';
 import { useRootNavigation } from '../navigation/routes.ts';
-import { createForwardedFiles, type ExistingEntry } from './forwarded-files.ts';
+import { checkEntries, createForwardedFiles, type ExistingEntry } from './forwarded-files.ts';
 import { addLivePhotoHalves } from './live-photo-halves.ts';
 import { useChooseDevices } from './use-choose-devices.ts';
 import { useConfirmation } from './use-confirmation.ts';
@@ -49,11 +49,8 @@ export function useFileActions(): FileActions {
 
   /** When a file is missing, offers to remove its entry and resolves with null. */
   async function requireFiles(entries: readonly InboxEntry[]): Promise<ExistingEntry[] | null> {
-    const results = await Promise.all(
-      entries.map(async (entry) => ({ entry, info: await fileSystem.getInfo(entry.location) })),
-    );
-    if (results.every((result): result is ExistingEntry => result.info !== null)) return results;
-    const missingEntries = results.filter(({ info }) => info === null).map(({ entry }) => entry);
+    const { existingEntries, missingEntries } = await checkEntries(fileSystem, entries);
+    if (missingEntries.length === 0) return existingEntries;
     await confirmAndDelete(missingEntries, 'missing');
     return null;
   }

@@ -2,6 +2,9 @@ import type { InboxService } from '@crosslane/core';
 import { useEffect, useReducer, useState } from 'react';
 import { useAdapters, useEngine } from '../app-context.tsx';
 
+/** A running transfer changes its group many times a second. */
+const MIN_RELOAD_INTERVAL_MS = 400;
+
 type InboxLoader<Data> = (inbox: InboxService) => Promise<Data>;
 
 export interface InboxQuery<Data> {
@@ -19,7 +22,7 @@ interface QueryResult<Data> {
 
 /**
  * Runs `load`, which must be memoized, and reruns it when the group `groupId` (default: any group) changes. Changes
- * during a run cause one further run.
+ * during a run, or shortly after one that a change caused, are coalesced into one further run.
  */
 export function useInboxQuery<Data>(load: InboxLoader<Data>, groupId?: string): InboxQuery<Data> {
   const engine = useEngine();
@@ -29,32 +32,37 @@ export function useInboxQuery<Data>(load: InboxLoader<Data>, groupId?: string): 
 
   useEffect(() => {
     let isSubscribed = true;
-    let isRunning = false;
+    let isBusy = false;
     let isStale = false;
+    let timer: ReturnType<typeof setTimeout> | undefined;
 
-    async function runQuery(): Promise<void> {
-      isStale = true;
-      if (isRunning) return;
-      isRunning = true;
-      while (isStale && isSubscribed) {
-        isStale = false;
-        try {
-          const data = await load(engine.inbox);
-          if (isSubscribed) setResult({ load, data, hasFailed: false });
-        } catch (error) {
+    async function runQuery(cooldownMs: number): Promise<void> {
+      isBusy = true;
+      isStale = false;
+      const nextResult = await load(engine.inbox).then(
+        (data) => ({ load, data, hasFailed: false }),
+        (error: unknown) => {
           logError(error);
-          if (isSubscribed) setResult({ load, data: undefined, hasFailed: true });
-        }
-      }
-      isRunning = false;
+          return { load, data: undefined, hasFailed: true };
+        },
+      );
+      if (!isSubscribed) return;
+      setResult(nextResult);
+      timer = setTimeout(() => {
+        isBusy = false;
+        if (isStale) void runQuery(MIN_RELOAD_INTERVAL_MS);
+      }, cooldownMs);
     }
 
-    void runQuery();
+    void runQuery(0);
     const unsubscribe = engine.subscribe('inboxChanged', (changedGroupId) => {
-      if (groupId === undefined || groupId === changedGroupId) void runQuery();
+      if (groupId !== undefined && groupId !== changedGroupId) return;
+      if (isBusy) isStale = true;
+      else void runQuery(MIN_RELOAD_INTERVAL_MS);
     });
     return () => {
       isSubscribed = false;
+      clearTimeout(timer);
       unsubscribe();
     };
   }, [engine, load, groupId, logError, reloadCount]);

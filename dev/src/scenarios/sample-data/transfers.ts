@@ -54,6 +54,7 @@ export function createItem(overrides: Pick<TransferItem, 'transferId' | 'name'> 
     directoryPath: '',
     mime: getMimeType(name),
     size,
+    modifiedAt: null,
     sha256: null,
     chunkSize: DEFAULT_CHUNK_SIZE,
     chunksDone: '',

@@ -169,8 +169,8 @@ export const transferDetailScenarios: Scenario[] = [
     { progress: ACTIVE_PROGRESS, steps: [{ press: 'Cancel' }] },
   ),
   defineCase('choose-file-to-share', {}, 'Choose the file to share', { progress: 1, steps: [{ press: 'Share' }] }),
-  defineCase('camera-roll', { acceptedAt: Date.now() - 14 * MINUTE_MS }, 'All 8,000 files verified', {
-    createFiles: () => createPhotoFiles(8_000),
+  defineCase('camera-roll', { acceptedAt: Date.now() - 14 * MINUTE_MS }, 'All 10,000 files verified', {
+    createFiles: () => createPhotoFiles(10_000),
     progress: 1,
   }),
   {

@@ -103,8 +103,9 @@ function getDeclineKey({ error }: Transfer, isOutgoing: boolean): StatusKey {
   return isOutgoing ? 'declinedByPeer' : 'declinedLocally';
 }
 
-function getFailureKey({ error }: Transfer, isOutgoing: boolean): StatusKey {
+function getFailureKey({ error, failedFileCount }: Transfer, isOutgoing: boolean): StatusKey {
   if (error === 'identity_changed') return 'identityChanged';
+  if (error === 'items_failed' && failedFileCount === 0) return 'directoryNotCreated';
   if (error === 'items_failed') return isOutgoing ? 'itemsNotSent' : 'itemsNotReceived';
   if (error === 'unsupported_version') return 'unsupportedVersion';
   return error === 'expired' ? 'expired' : 'failed';

@@ -21,8 +21,8 @@ export function RecentTab({ picked, notice }: { picked: PickedItems; notice: Rea
   const { t } = useTranslation();
   const { spacing } = useTheme();
   const engine = useEngine();
-  const { sourceResolver } = useAdapters();
-  const load = useCallback(() => listRecentItems(engine, sourceResolver), [engine, sourceResolver]);
+  const adapters = useAdapters();
+  const load = useCallback(() => listRecentItems(engine, adapters), [engine, adapters]);
   const { value: recentItems, hasFailed, reload } = useAsyncValue(load);
 
   if (hasFailed) return <PickerFailure tab="recent" onRetry={reload} />;

@@ -1,5 +1,5 @@
 import type { Peer } from '@crosslane/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PeerRow } from '../../components/device/peer-row.tsx';
@@ -20,6 +20,7 @@ import { useSubmission } from '../../hooks/use-submission.ts';
 import type { RootScreenProps } from '../../navigation/routes.ts';
 import { useDraft, usePeers } from '../../stores/hooks.ts';
 import { createStyles } from '../../theme/index.ts';
+import { usePeerSelection } from '../nearby/use-peer-selection.ts';
 import { ContentPreview } from './content-preview.tsx';
 
 /** Picks the targets of content that was shared from another app or forwarded from the Inbox. */
@@ -30,19 +31,17 @@ export function ChooseDevicesScreen({ navigation }: RootScreenProps<'ChooseDevic
   const allPeers = usePeers();
   const sendContent = useSendContent();
   const { isSubmitting, error, submitAction } = useSubmission();
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const { selectedIds: targetIds, togglePeer } = usePeerSelection(allPeers);
   if (content === null) return null;
 
   const peers = [...allPeers.filter(({ route }) => route !== null), ...allPeers.filter(({ route }) => route === null)];
-  const targetIds = peers
-    .filter(({ id, changedFingerprint }) => selectedIds.includes(id) && changedFingerprint === null)
-    .map(({ id }) => id);
+
   const limitError = content.type === 'text' ? getTextLimitError(t, content.text) : null;
   const errorMessage = limitError ?? error;
 
-  function togglePeer({ id, changedFingerprint }: Peer): void {
-    if (changedFingerprint !== null) navigation.navigate('Repair', { peerId: id });
-    else setSelectedIds((ids) => (ids.includes(id) ? ids.filter((selectedId) => selectedId !== id) : [...ids, id]));
+  function handlePress(peer: Peer): void {
+    if (peer.changedFingerprint === null) togglePeer(peer);
+    else navigation.navigate('Repair', { peerId: peer.id });
   }
 
   return (
@@ -62,7 +61,7 @@ export function ChooseDevicesScreen({ navigation }: RootScreenProps<'ChooseDevic
                   peer={peer}
                   isSelected={targetIds.includes(peer.id)}
                   hasSeparator={index < peers.length - 1}
-                  onPress={togglePeer}
+                  onPress={handlePress}
                   onToggle={togglePeer}
                 />
               ))}

@@ -47,7 +47,8 @@ function getResultTitle(
   t: TFunction,
   { state, error, text, direction, fileCount, doneFileCount }: Transfer,
 ): string | null {
-  if (error === 'items_failed') return t('transferDetail.missing', { count: fileCount - doneFileCount });
+  if (error === 'items_failed' && doneFileCount < fileCount)
+    return t('transferDetail.missing', { count: fileCount - doneFileCount });
   if (state !== 'completed') return null;
   return text === null
     ? t('transferDetail.verified', { count: fileCount })

@@ -57,7 +57,8 @@ export function RemovableTransferRow({ transfer, isInBatch, hasSeparator }: Tran
       <TransferRow
         transfer={transfer}
         isInBatch={isInBatch}
-        hasSeparator={hasSeparator && !isOpen}
+        hasSeparator={hasSeparator}
+        isSwiped={isOpen}
         onRemove={handleRemove}
       />
     </Swipeable>

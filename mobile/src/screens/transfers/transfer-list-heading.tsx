@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeContent } from '../../components/transfer/transfer-status.ts';
-import { SectionHeading, Text } from '../../components/ui/index.ts';
+import { SectionHeading, Separator, Text } from '../../components/ui/index.ts';
 import { formatDay } from '../../format/dates.ts';
 import { createStyles } from '../../theme/index.ts';
 import type { TransferListHeading } from './transfer-list.ts';
@@ -34,9 +34,11 @@ export function ListHeading({ heading }: { heading: TransferListHeading }): Reac
         />
       );
     }
+    case 'divider':
+      return <Separator style={styles.divider} />;
     case 'finishedBatch':
       return (
-        <Text role="heading" variant="secondaryMedium" color="textSecondary" style={styles.subheading}>
+        <Text role="heading" variant="bodyStrong" style={styles.subheading}>
           {t('transfers.sections.batch', { count: heading.transfers.length })}
         </Text>
       );
@@ -45,5 +47,6 @@ export function ListHeading({ heading }: { heading: TransferListHeading }): Reac
 
 const useStyles = createStyles(({ spacing }) => ({
   heading: { paddingHorizontal: spacing.pageGutter, paddingTop: spacing.lg, paddingBottom: spacing.xxs },
-  subheading: { paddingHorizontal: spacing.pageGutter, paddingTop: spacing.md },
+  subheading: { paddingHorizontal: spacing.pageGutter, paddingTop: spacing.sm },
+  divider: { marginVertical: spacing.xs },
 }));

@@ -13,7 +13,8 @@ type TransferGroup = [Transfer, ...Transfer[]];
 export type TransferListHeading =
   | { type: 'phase'; key: string; phase: Phase; transfers: Transfer[] }
   | { type: 'batch' | 'finishedBatch'; key: string; transfers: TransferGroup }
-  | { type: 'day'; key: string; timestamp: number };
+  | { type: 'day'; key: string; timestamp: number }
+  | { type: 'divider'; key: string };
 
 export type TransferListRow =
   TransferListHeading | { type: 'ongoing' | 'finished'; key: string; isInBatch: boolean; hasSeparator: boolean };
@@ -91,7 +92,10 @@ function buildHistoryRows(groups: readonly TransferGroup[]): TransferListRow[] {
       rows.push({ type: 'day', key: `day-${dayStart}`, timestamp: dayStart });
     }
     const previousRow = rows.at(-1);
-    if (previousRow?.type === 'finished') previousRow.hasSeparator = true;
+    if (previousRow?.type === 'finished') {
+      if (previousRow.isInBatch || isBatch(group)) rows.push({ type: 'divider', key: `divider-${previousRow.key}` });
+      else previousRow.hasSeparator = true;
+    }
     rows.push(...(isBatch(group) ? buildBatchRows(group, 'finishedBatch') : buildTransferRows(group, false)));
   }
   return rows;

@@ -21,11 +21,13 @@ export interface TransferRowProps {
   transfer: Transfer;
   isInBatch: boolean;
   hasSeparator: boolean;
+  /** True while a swipe shows the row's action, so that releasing it is not a press. */
+  isSwiped?: boolean;
   /** Called by a long press and by an accessibility action. */
   onRemove?: () => void;
 }
 
-export function TransferRow({ transfer, isInBatch, hasSeparator, onRemove }: TransferRowProps): ReactElement {
+export function TransferRow({ transfer, isInBatch, hasSeparator, isSwiped, onRemove }: TransferRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { sizes } = useTheme();
@@ -38,14 +40,16 @@ export function TransferRow({ transfer, isInBatch, hasSeparator, onRemove }: Tra
   const isActive = transfer.state === 'active';
   const hasProgress = isStartedState(transfer.state);
   const figure = hasProgress ? formatPercent(getProgress(transfer)) : formatTime(transfer.createdAt);
-  const detail = isActive ? describeRate(t, transfer) : (retryLabel ?? describeContent(t, transfer));
+  const content = hasProgress ? null : describeContent(t, transfer);
+  const detail = isActive ? describeRate(t, transfer) : (retryLabel ?? content);
 
   return (
     <Touchable
       testID="transfer-row"
-      aria-label={[title, status.label, detail, figure].join(', ')}
+      aria-label={[title, status.label, detail, figure].filter(Boolean).join(', ')}
       accessibilityActions={onRemove && [{ name: 'remove', label: t('transfers.remove.action') }]}
       onAccessibilityAction={onRemove}
+      disabled={isSwiped}
       onLongPress={onRemove}
       onPress={() => navigation.navigate('TransferDetail', { transferId: transfer.id })}
       style={[styles.row, !isFinishedState(transfer.state) && styles.ongoingRow]}
@@ -60,6 +64,7 @@ export function TransferRow({ transfer, isInBatch, hasSeparator, onRemove }: Tra
             isTabular
             variant={hasProgress ? 'secondaryMedium' : 'secondary'}
             color={hasProgress ? 'textPrimary' : 'textSecondary'}
+            style={styles.figure}
           >
             {figure}
           </Text>
@@ -77,11 +82,11 @@ export function TransferRow({ transfer, isInBatch, hasSeparator, onRemove }: Tra
                 {status.label}
               </Text>
             )}
-            {isActive ? detail : ` · ${detail}`}
+            {detail && (isActive ? detail : ` · ${detail}`)}
           </Text>
         </View>
       </View>
-      {hasSeparator && <Separator style={styles.separator} />}
+      {hasSeparator && !isSwiped && <Separator style={styles.separator} />}
     </Touchable>
   );
 }
@@ -109,6 +114,7 @@ const useStyles = createStyles(({ sizes, spacing, typography }) => ({
   statusLine: { flexDirection: 'row', gap: spacing.xs },
   statusIcon: { height: typography.secondary.lineHeight, justifyContent: 'center' },
   shrinkingText: { flexShrink: 1 },
+  figure: { flexShrink: 0 },
   separator: {
     position: 'absolute',
     bottom: 0,

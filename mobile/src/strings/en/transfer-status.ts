@@ -12,11 +12,17 @@ export const transferStatusStrings = {
   sending: { label: 'Sending', message: 'Sending to {{name}}' },
   receiving: { label: 'Receiving', message: 'Receiving from {{name}}' },
   paused: { label: 'Paused', message: 'Nothing is lost. Resume to continue from here.' },
-  pausedByPeer: { label: 'Paused by {{name}}', message: 'It continues from here when it is resumed on that device.' },
-  localStorageFull: { label: 'Not enough space', message: 'This device is full. Free up {{remaining}}, then resume.' },
+  pausedByPeer: {
+    label: 'Paused on the other device',
+    message: 'Paused by {{name}}. It continues when it is resumed on that device.',
+  },
+  localStorageFull: {
+    label: 'Not enough space',
+    message: 'This device is full. Free up {{remaining}} and the transfer continues.',
+  },
   peerStorageFull: {
     label: 'Not enough space',
-    message: '{{name}} is full. Free up {{remaining}} on it, then resume there.',
+    message: '{{name}} is full. Free up {{remaining}} on it and the transfer continues.',
   },
   interrupted: {
     label: 'Connection lost',
@@ -58,6 +64,10 @@ export const transferStatusStrings = {
   itemsNotReceived: {
     label: 'Incomplete',
     message: 'The reason is shown with each file. Retry on {{name}} sends only what is missing.',
+  },
+  directoryNotCreated: {
+    label: 'Incomplete',
+    message: 'Every file arrived, but an empty folder could not be created.',
   },
   expired: { label: 'Expired', message: 'The devices did not reconnect within 7 days. Send the missing files again.' },
   unsupportedVersion: {
