@@ -11,6 +11,7 @@ export interface EntryInput {
   path: string;
   content?: string | Uint8Array;
   linkTarget?: string;
+  modifiedAt?: Date;
 }
 
 const SYMBOLIC_LINK_MODE = 0o120777;
@@ -18,19 +19,28 @@ const SYMBOLIC_LINK_MODE = 0o120777;
 /** Writes the paths as given, unsafe ones included. */
 export async function buildZip(entries: EntryInput[], options?: ZipWriterConstructorOptions): Promise<Buffer> {
   const writer = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false, ...options });
-  for (const { path, content, linkTarget } of entries) {
+  for (const { path, content, linkTarget, modifiedAt } of entries) {
     const data = new Uint8ArrayReader(new Uint8Array(Buffer.from(linkTarget ?? content ?? '')));
-    await writer.add(path, path.endsWith('/') ? undefined : data, linkTarget ? { unixMode: SYMBOLIC_LINK_MODE } : {});
+    await writer.add(path, path.endsWith('/') ? undefined : data, {
+      unixMode: linkTarget ? SYMBOLIC_LINK_MODE : undefined,
+      lastModDate: modifiedAt,
+    });
   }
   return Buffer.from(await writer.close());
 }
 
 export async function buildTar(entries: EntryInput[]): Promise<Buffer> {
-  const tarEntries = entries.map(({ path, content = '', linkTarget }) => {
+  const tarEntries = entries.map(({ path, content = '', linkTarget, modifiedAt }) => {
     const body = Buffer.from(content);
     const type = path.endsWith('/') ? 'directory' : 'file';
     return {
-      header: { name: path, size: body.length, type: linkTarget ? 'symlink' : type, linkname: linkTarget },
+      header: {
+        name: path,
+        size: body.length,
+        type: linkTarget ? 'symlink' : type,
+        linkname: linkTarget,
+        mtime: modifiedAt,
+      },
       body,
     } as const;
   });
@@ -38,7 +48,7 @@ export async function buildTar(entries: EntryInput[]): Promise<Buffer> {
 }
 
 /** Writes file entries to disk, as input for `runSevenZip`. */
-export async function writeEntries(outputDirectory: string, entries: EntryInput[]): Promise<void> {
+export async function writeEntries(outputDirectory: string, entries: Iterable<EntryInput>): Promise<void> {
   for (const { path, content = '' } of entries) {
     await mkdir(dirname(join(outputDirectory, path)), { recursive: true });
     await writeFile(join(outputDirectory, path), content);

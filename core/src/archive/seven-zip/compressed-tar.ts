@@ -52,11 +52,11 @@ export async function readCompressedTar(
 
   // A failure on either side reaches the other through the decoder. Both must settle before staging is deleted.
   const results = await Promise.allSettled([
+    decoder.readable.pipeTo(entrySink).catch(rethrowParserError),
     decompressStream().catch(async (error: unknown) => {
       await input.abort(error);
       throw error;
     }),
-    decoder.readable.pipeTo(entrySink).catch(rethrowParserError),
   ]);
   for (const result of results) if (result.status === 'rejected') throw result.reason;
   return entries;

@@ -6,7 +6,7 @@ import { createLineSplitter, runCommand } from './run-command.ts';
 export async function listEntries(job: PageJob): Promise<ArchiveEntry[]> {
   const parser = new ListingParser();
   await runCommand(job, {
-    arguments: ['l', '-slt'],
+    arguments: ['l', '-slt', '-slmu'],
     onStdout: createLineSplitter((line) => parser.parseLine(line)),
     onStderr: createLineSplitter((line) => parser.messages.push(line)),
     messages: parser.messages,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ListingParser } from './listing-parser.ts';
 
@@ -9,10 +9,10 @@ function parseEntries(lines: string[]) {
 }
 
 test('parses the properties of an entry', () => {
-  const modifiedAt = new Date(2024, 5, 14, 8, 15, 30, 123).getTime();
+  const modifiedAt = Date.UTC(2024, 5, 14, 8, 15, 30, 123);
 
   expect(
-    parseEntries(['Path = a.txt', 'Size = 5000000000', 'Modified = 2024-06-14 08:15:30.1234567', 'Encrypted = +']),
+    parseEntries(['Path = a.txt', 'Size = 5000000000', 'Modified = 2024-06-14 08:15:30.1234567Z', 'Encrypted = +']),
   ).toEqual([{ index: 0, path: 'a.txt', type: 'file', size: 5_000_000_000, modifiedAt, isEncrypted: true }]);
 });
 

@@ -9,7 +9,7 @@ const LINK_PROPERTIES = ['Symbolic Link', 'Hard Link'];
 /** The type character of a Unix mode, such as `l` in `lrwxr-xr-x`. */
 const UNIX_FILE_TYPE = /(\S)[-rwxsStT]{9}/;
 
-/** Parses the output of `7z l -slt`: archive properties, a separator, then one block of properties per entry. */
+/** Parses the output of `7z l -slt -slmu`: archive properties, a separator, then one block of properties per entry. */
 export class ListingParser {
   /** The lines that are not properties. */
   readonly messages: string[] = [];
@@ -34,7 +34,7 @@ export class ListingParser {
       path: properties.get('Path') ?? '',
       type: getEntryType(properties),
       size: Number(properties.get('Size') ?? 0),
-      modifiedAt: parseLocalTime(properties.get('Modified') ?? ''),
+      modifiedAt: parseUtcTime(properties.get('Modified') ?? ''),
       isEncrypted: properties.get('Encrypted') === '+',
     }));
   }
@@ -47,7 +47,7 @@ function getEntryType(properties: Properties): ArchiveEntry['type'] {
   return properties.get('Folder') === '+' || /^\w*D/.test(attributes) ? 'directory' : 'file';
 }
 
-function parseLocalTime(text: string): number | null {
-  const time = Date.parse(text.replace(' ', 'T').slice(0, 'YYYY-MM-DDThh:mm:ss.sss'.length));
+function parseUtcTime(text: string): number | null {
+  const time = Date.parse(text.replace(' ', 'T'));
   return Number.isNaN(time) ? null : time;
 }
