@@ -8,6 +8,8 @@ import { CheckboxMark, Touchable } from '../ui/index.ts';
 
 const TARGET_TILE_WIDTH = 120;
 const MIN_COLUMN_COUNT = 3;
+/** 20%, as the alpha digits of a hex colour. It keeps an empty checkbox visible on a bright photo. */
+const UNCHECKED_FILL_ALPHA = '33';
 
 export function getGridColumnCount(gridWidth: number): number {
   return Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / TARGET_TILE_WIDTH));
@@ -47,11 +49,14 @@ export function MediaTile({
     >
       <MediaThumbnail uri={uri} type={type} style={StyleSheet.absoluteFill} />
       <MediaBadges isLive={isLive} durationMs={durationMs} />
-      {isSelected !== undefined && <CheckboxMark value={isSelected} isOnMedia style={styles.checkbox} />}
+      {isSelected !== undefined && (
+        <CheckboxMark value={isSelected} isOnMedia style={[styles.checkbox, !isSelected && styles.unchecked]} />
+      )}
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   checkbox: { position: 'absolute', top: spacing.inline, right: spacing.inline },
+  unchecked: { backgroundColor: colors.mediaBackground + UNCHECKED_FILL_ALPHA },
 }));

@@ -110,7 +110,7 @@ function PreviewGrid({
 }
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
-  section: { paddingTop: spacing.md },
+  section: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
   block: { marginHorizontal: spacing.pageGutter, marginVertical: spacing.xs },
   placeholder: { height: 2 * sizes.fileRowHeight, borderRadius: radii.large, backgroundColor: colors.surface },
   grid: { gap: spacing.gridGap, borderRadius: radii.large, borderCurve: 'continuous', overflow: 'hidden' },

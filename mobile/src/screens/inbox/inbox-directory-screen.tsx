@@ -82,6 +82,7 @@ function DirectoryList({ scope, content }: { scope: InboxScope; content: Directo
             />
           )}
           ListHeaderComponent={<GalleryAccessBanner style={styles.banner} />}
+          ListHeaderComponentStyle={styles.header}
           contentContainerStyle={{ paddingBottom: bottomInset + (selection.isActive ? SELECTION_BAR_HEIGHT : 0) }}
         />
       )}
@@ -110,5 +111,6 @@ async function loadGroupName(inbox: InboxService, groupId: string): Promise<stri
 
 const useStyles = createStyles(({ spacing }) => ({
   selectAll: { alignItems: 'flex-end', paddingHorizontal: spacing.pageGutter, paddingVertical: spacing.md },
-  banner: { marginHorizontal: spacing.pageGutter, marginVertical: spacing.sm },
+  header: { paddingTop: spacing.sm },
+  banner: { marginHorizontal: spacing.pageGutter, marginBottom: spacing.sm },
 }));

@@ -1,5 +1,6 @@
 import { toDisplayText, type InboxGroup } from '@crosslane/core';
 import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
 import { useEngine } from '../../app-context.tsx';
 import { useGallerySave } from '../../gallery/use-gallery-save.ts';
 import { useChooseDevices } from '../../hooks/use-choose-devices.ts';
@@ -7,6 +8,9 @@ import { useConfirmation } from '../../hooks/use-confirmation.ts';
 import { useFileActions } from '../../hooks/use-file-actions.ts';
 import { useRunAction } from '../../hooks/use-run-action.ts';
 import type { MenuAction } from '../../platform/native-ui.ts';
+
+/** Saving more files takes long enough to need a notice at its start. */
+const MAX_SILENT_SAVE_COUNT = 10;
 
 export function useGroupActions(
   { id, text, fileCount, archiveName, sender }: InboxGroup,
@@ -21,6 +25,7 @@ export function useGroupActions(
   const runAction = useRunAction();
 
   async function saveGroup(): Promise<void> {
+    if (fileCount > MAX_SILENT_SAVE_COUNT) toast.info(t('inbox.saveStarted'));
     await saveEntries(await inbox.listEntries(id));
   }
 

@@ -1,25 +1,26 @@
-import { toDisplayText, type IncomingPrompt } from '@crosslane/core';
+import type { IncomingPrompt } from '@crosslane/core';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAdapters, useEngine } from '../../app-context.tsx';
-import { ActionBar, Button, EmptyState, ScrollColumn, Sheet } from '../../components/ui/index.ts';
+import { Sheet } from '../../components/ui/index.ts';
 import type { RootScreenProps } from '../../navigation/routes.ts';
 import { usePrompts } from '../../stores/hooks.ts';
 import { PromptForm } from './prompt-form.tsx';
 import { useWithdrawnPrompt } from './use-withdrawn-prompt.ts';
+import { WithdrawalNotice } from './withdrawal-notice.tsx';
 
 /** Shows the unanswered prompts one at a time, oldest first, and closes after the last. */
 export function IncomingPromptScreen({ navigation }: RootScreenProps<'IncomingPrompt'>): ReactElement {
-  const { t } = useTranslation();
   const { transfers } = useEngine();
   const { haptics } = useAdapters();
   const [prompt, ...queuedPrompts] = usePrompts();
   const { withdrawnPrompt, dismissWithdrawal } = useWithdrawnPrompt(prompt?.transferId);
   const acceptedTransferIdRef = useRef<string | null>(null);
-  const isFinished = prompt === undefined && withdrawnPrompt === null;
+  // Closing removes the top route, so it waits while another sheet is above this one.
+  const shouldClose = useIsFocused() && prompt === undefined && withdrawnPrompt === null;
 
   useEffect(() => {
-    if (!isFinished) return;
+    if (!shouldClose) return;
     const transferId = acceptedTransferIdRef.current;
     // Any other screen may hold unfinished input, to which the user returns.
     const isIdle = navigation
@@ -27,7 +28,7 @@ export function IncomingPromptScreen({ navigation }: RootScreenProps<'IncomingPr
       .routes.every(({ name }) => ['Tabs', 'TransferDetail', 'IncomingPrompt'].includes(name));
     if (transferId !== null && isIdle) navigation.replace('TransferDetail', { transferId });
     else navigation.goBack();
-  }, [isFinished, navigation]);
+  }, [shouldClose, navigation]);
 
   // The Android back button, and a drag that dismisses the sheet, decline the prompt that is shown.
   const shownTransferId = withdrawnPrompt === null ? prompt?.transferId : undefined;
@@ -44,28 +45,10 @@ export function IncomingPromptScreen({ navigation }: RootScreenProps<'IncomingPr
     transfers.acceptPrompt(transferId, { shouldTrust });
   }
 
-  if (withdrawnPrompt !== null) {
-    const name = toDisplayText(withdrawnPrompt.sender.name);
-    return (
-      <Sheet>
-        <ScrollColumn>
-          <EmptyState
-            icon="minusCircle"
-            iconColor="textSecondary"
-            title={t('incoming.withdrawn.title')}
-            message={t('incoming.withdrawn.message', { name })}
-          />
-        </ScrollColumn>
-        <ActionBar>
-          <Button label={t('common.close')} onPress={dismissWithdrawal} />
-        </ActionBar>
-      </Sheet>
-    );
-  }
-
   return (
     <Sheet>
-      {prompt && (
+      {withdrawnPrompt && <WithdrawalNotice sender={withdrawnPrompt.sender} onClose={dismissWithdrawal} />}
+      {prompt && !withdrawnPrompt && (
         <PromptForm
           key={prompt.transferId}
           prompt={prompt}

@@ -2,27 +2,28 @@ import { toDisplayText, type IncomingPrompt } from '@crosslane/core';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { DeviceIllustration } from '../../components/device/device-illustration.tsx';
 import { describeContent } from '../../components/transfer/transfer-status.ts';
-import { Badge, IconLabel, Text } from '../../components/ui/index.ts';
+import { IconLabel, Text } from '../../components/ui/index.ts';
 import { createStyles, useTheme } from '../../theme/index.ts';
 
-export function OfferSummary({ prompt, queuedCount }: { prompt: IncomingPrompt; queuedCount: number }): ReactElement {
+/** Beyond these limits the summary is smaller, so that the fingerprint stays in view. */
+const MIN_REGULAR_WINDOW_HEIGHT = 660;
+const MAX_REGULAR_NAME_LENGTH = 22;
+
+export function OfferSummary({ prompt }: { prompt: IncomingPrompt }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { sizes } = useTheme();
   const { sender, fileCount, photoCount, videoCount } = prompt;
+  const isCompact =
+    useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT || sender.name.length > MAX_REGULAR_NAME_LENGTH;
   const otherCount = fileCount - photoCount - videoCount;
   return (
     <View style={styles.summary}>
-      {queuedCount > 0 && (
-        <View style={styles.queue}>
-          <Badge tone="accent" label={t('incoming.queued', { count: queuedCount })} />
-        </View>
-      )}
-      <DeviceIllustration device={sender} size={sizes.deviceIllustration.large} />
-      <Text role="heading" variant="heading" align="center" style={styles.name}>
+      <DeviceIllustration device={sender} size={sizes.deviceIllustration[isCompact ? 'medium' : 'large']} />
+      <Text role="heading" variant={isCompact ? 'sectionHeading' : 'heading'} align="center" style={styles.name}>
         {toDisplayText(sender.name)}
       </Text>
       <Text align="center">
@@ -46,7 +47,7 @@ function describeOffer(t: TFunction, { isText, fileCount, totalBytes }: Incoming
 
 const useStyles = createStyles(({ spacing }) => ({
   summary: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
-  queue: { marginBottom: spacing.xs },
+
   name: { marginTop: spacing.inline },
   counts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.md },
 }));

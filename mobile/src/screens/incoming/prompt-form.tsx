@@ -31,7 +31,12 @@ export function PromptForm({ prompt, queuedCount, onAccept, onDecline }: PromptF
   return (
     <>
       <ScrollColumn contentStyle={styles.content}>
-        <OfferSummary prompt={prompt} queuedCount={queuedCount} />
+        {queuedCount > 0 && (
+          <Text variant="secondaryMedium" color="onAccentContainer" align="center" style={styles.queue}>
+            {t('incoming.queued', { count: queuedCount })}
+          </Text>
+        )}
+        <OfferSummary prompt={prompt} />
         <FingerprintGroup
           title={prompt.isFirstContact ? t('incoming.firstContactFingerprint') : undefined}
           fingerprint={prompt.sender.fingerprint}
@@ -68,6 +73,7 @@ function Countdown({ expiresAt }: { expiresAt: number }): ReactElement {
 
 const useStyles = createStyles(({ spacing }) => ({
   content: { gap: spacing.lg, paddingTop: spacing.xxl, paddingBottom: 0 },
+  queue: { marginTop: -spacing.sm, marginBottom: -spacing.md },
   countdown: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   countdownLabel: { flexShrink: 1 },
 }));

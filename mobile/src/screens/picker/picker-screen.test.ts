@@ -4,7 +4,7 @@ import { createSourceFile } from '@crosslane/dev/scenarios/sample-data/files.ts'
 import { createAssets } from '@crosslane/dev/scenarios/sample-data/library.ts';
 import { createTransferState } from '@crosslane/dev/scenarios/sample-data/transfer-content.ts';
 import { createPickedSources, getPickerSteps } from '@crosslane/dev/scenarios/screens/picker.ts';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { findControl, findText } from '../../testing/queries.ts';
 import { renderApp } from '../../testing/render-app.tsx';
@@ -122,6 +122,15 @@ test('sends a directory with its structure and empty directories', async () => {
 
   const { files, emptyDirectories } = sources.pickedDirectory!;
   expect(sendFiles).toHaveBeenCalledWith([MACBOOK.id], { files, emptyDirectories });
+});
+
+test('opens the directory picker once the sheet from the Folder tile has appeared', async () => {
+  const fakes = await renderApp({ engine: () => ({ peers: [MACBOOK] }), adapters: createPickedSources });
+  await runSteps(fakes, [{ press: MACBOOK.name }, { press: 'Folder' }]);
+
+  await fireEvent(await findText('Send any file or folder'), 'appear');
+
+  expect(await findControl('Cabin plans')).toBeChecked();
 });
 
 test('names the entries of a directory that are skipped', async () => {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getTotalSize } from '../../components/files/file-types.ts';
@@ -20,7 +20,7 @@ import { usePickedItems } from './use-picked-items.ts';
 
 const TABS = ['photos', 'files', 'recent'] as const;
 
-export function PickerScreen({ route }: RootScreenProps<'Picker'>): ReactElement {
+export function PickerScreen({ navigation, route }: RootScreenProps<'Picker'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { peerIds, initialSource = 'photos' } = route.params;
@@ -32,6 +32,19 @@ export function PickerScreen({ route }: RootScreenProps<'Picker'>): ReactElement
   const assetSelection = useAssetSelection();
   const picked = usePickedItems();
   const pickedFiles = picked.items.flatMap(({ files }) => files);
+
+  const openInitialPicker = useEffectEvent(() => {
+    if (initialSource !== 'photos') runAction(() => picked.pickItems(initialSource));
+  });
+
+  // iOS does not present a system picker while this sheet is still appearing.
+  useEffect(() => {
+    const unsubscribe = navigation.addListener('transitionEnd', ({ data }) => {
+      unsubscribe();
+      if (!data.closing) openInitialPicker();
+    });
+    return unsubscribe;
+  }, [navigation]);
 
   async function pickMedia(): Promise<void> {
     if (await picked.pickItems('media')) setTab('files');

@@ -72,7 +72,7 @@ function TransferDetail({ snapshot }: { snapshot: Transfer }): ReactElement {
         contentContainerStyle={{ paddingHorizontal }}
         ListHeaderComponent={<DetailHeader snapshot={snapshot} />}
       />
-      <ActionBar>
+      <ActionBar hasSeparator={rows.length > 0}>
         {entries?.length === 0 && (
           <Text variant="secondary" color="textSecondary" align="center">
             {t('transferDetail.notInInbox')}

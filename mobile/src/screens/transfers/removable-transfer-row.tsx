@@ -9,7 +9,7 @@ import { useRunAction } from '../../hooks/use-run-action.ts';
 import { createStyles } from '../../theme/index.ts';
 import { TransferRow, type TransferRowProps } from './transfer-row.tsx';
 
-const ACTION_WIDTH = 80;
+const ACTION_WIDTH = 70;
 
 /** A finished transfer, which a swipe to the left offers to remove. */
 export function RemovableTransferRow({ transfer, isInBatch, hasSeparator }: TransferRowProps): ReactElement {

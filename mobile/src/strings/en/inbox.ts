@@ -6,6 +6,7 @@ export const inboxStrings = {
   resultLimit: 'Showing the newest {{count, number}} matches. Type more to narrow them down.',
   failed: { title: 'Can’t load your files', message: 'Nothing was deleted. Try again.' },
   emptyDirectory: { title: 'This folder is empty', message: 'Go back to see your other files.' },
+  saveStarted: 'Saving to your gallery…',
   extracted: 'Extracted',
   showAll: 'Show all {{count, number}} files',
   showAllDirectories: 'Show all folders',
