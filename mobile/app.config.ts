@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import packageJson from './package.json';
 
 const APPLICATION_ID = 'app.crosslane.mobile';
+const BUILD_NUMBER = Number(process.env.CROSSLANE_BUILD_NUMBER || 1);
 const MAX_SHARED_ITEM_COUNT = 1_000;
 
 const CAMERA_USAGE = 'Crosslane uses the camera to scan the pairing code of another device.';
@@ -9,6 +10,7 @@ const PHOTOS_USAGE = 'Crosslane shows your photos and videos so that you can sen
 
 const ios: ExpoConfig['ios'] = {
   bundleIdentifier: APPLICATION_ID,
+  buildNumber: String(BUILD_NUMBER),
   supportsTablet: true,
   icon: {
     light: './assets/icons/icon.png',
@@ -46,6 +48,7 @@ const ios: ExpoConfig['ios'] = {
 
 const android: ExpoConfig['android'] = {
   package: APPLICATION_ID,
+  versionCode: BUILD_NUMBER,
   allowBackup: false,
   adaptiveIcon: {
     foregroundImage: './assets/icons/adaptive-foreground.png',
@@ -65,8 +68,17 @@ const android: ExpoConfig['android'] = {
 };
 
 const plugins: ExpoConfig['plugins'] = [
-  // TLS 1.3 needs Android 10.
-  ['expo-build-properties', { android: { minSdkVersion: 29 } }],
+  [
+    'expo-build-properties',
+    {
+      android: {
+        // TLS 1.3 needs Android 10.
+        minSdkVersion: 29,
+        // The mDNS responder of react-native-zeroconf finds these classes by name, and the library ships no rule.
+        extraProguardRules: '-keep class com.github.druk.dnssd.** { *; }',
+      },
+    },
+  ],
   ['expo-dev-client', { addGeneratedScheme: false }],
   ['expo-camera', { cameraPermission: CAMERA_USAGE, microphonePermission: false, recordAudioAndroid: false }],
   // cameraPermission: false would also block the camera for QR scanning.

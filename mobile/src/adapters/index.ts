@@ -5,9 +5,9 @@ import { Platform } from 'react-native';
 import type { AppAdapters, AppProps, ThemeVariant } from '../platform/app-adapters.ts';
 import { createArchiveAdapters } from './archive/index.ts';
 import { createCryptoAdapter } from './crypto.ts';
+import { createEngineLoader } from './engine-loader.ts';
 import { getAppDirectories } from './files/directories.ts';
 import { createFileSystemAdapter } from './files/file-system.ts';
-import { loadEngine } from './load-engine.ts';
 import { createGalleryWriter } from './media/gallery.ts';
 import { createMediaLibrary } from './media/media-library.ts';
 import { createVideoThumbnails } from './media/video-thumbnails.ts';
@@ -50,7 +50,7 @@ export function createAppProps(): AppProps {
   };
   return {
     adapters,
-    loadEngine: () => loadEngine(adapters, directories, sourceStore),
+    loadEngine: createEngineLoader(adapters, directories, sourceStore),
     themeVariant: getThemeVariant(),
     appVersion: nativeApplicationVersion ?? '',
   };

@@ -1,5 +1,4 @@
-import { FileError, type FileReader, type FileWriter } from '@crosslane/core';
-import { concatBytes } from '@noble/hashes/utils.js';
+import { concatenateBytes, FileError, type FileReader, type FileWriter } from '@crosslane/core';
 import { File, FileMode, type FileHandle } from 'expo-file-system';
 import pLimit from 'p-limit';
 import { FileAttributes } from '../../../modules/file-attributes/index.ts';
@@ -54,7 +53,7 @@ class PositionalFile {
   write(offset: number, slices: readonly Uint8Array[]): Promise<void> {
     return this.enqueue(async () => {
       // One copy costs less than a native call for each slice.
-      const bytes = slices.length === 1 && slices[0] ? slices[0] : concatBytes(...slices);
+      const bytes = slices.length === 1 && slices[0] ? slices[0] : concatenateBytes(slices);
       this.seek(offset);
       await this.handle.writeBytes(bytes);
       this.currentOffset = offset + bytes.length;
