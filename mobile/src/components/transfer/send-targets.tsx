@@ -2,10 +2,14 @@ import { toDisplayText, type Peer } from '@crosslane/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsLargeText } from '../../hooks/use-is-large-text.ts';
 import { usePeers } from '../../stores/hooks.ts';
 import { createStyles } from '../../theme/index.ts';
 import { FingerprintWords } from '../device/fingerprint-words.tsx';
 import { Icon, SheetHeader, Text } from '../ui/index.ts';
+
+/** A longer name moves to the subtitle. */
+const MAX_TITLE_NAME_LENGTH = 18;
 
 interface TargetsProps {
   peerIds: readonly string[];
@@ -18,8 +22,11 @@ function useTargets(peerIds: readonly string[]): Peer[] {
 export function TargetsHeader({ peerIds }: TargetsProps): ReactElement {
   const { t } = useTranslation();
   const names = useTargets(peerIds).map(({ name }) => toDisplayText(name));
+  const isLargeText = useIsLargeText();
   const [name] = names;
-  if (peerIds.length === 1 && name !== undefined) return <SheetHeader title={t('send.sendToPeer', { name })} />;
+  if (peerIds.length === 1 && name !== undefined && name.length <= MAX_TITLE_NAME_LENGTH && !isLargeText) {
+    return <SheetHeader title={t('send.sendToPeer', { name })} />;
+  }
   return (
     <SheetHeader
       title={t('device.sendToDevices', { count: peerIds.length })}

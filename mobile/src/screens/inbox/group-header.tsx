@@ -6,7 +6,7 @@ import { DeviceIllustration } from '../../components/device/device-illustration.
 import { describeContent } from '../../components/transfer/transfer-status.ts';
 import { Checkbox, IconTile, MenuButton, Text } from '../../components/ui/index.ts';
 import { formatDateTime } from '../../format/dates.ts';
-import { joinDetails } from '../../format/details.ts';
+import { useIsLargeText } from '../../hooks/use-is-large-text.ts';
 import { createStyles, useTheme } from '../../theme/index.ts';
 import { useGroupActions } from './use-group-actions.ts';
 import type { InboxSelection } from './use-inbox-selection.ts';
@@ -21,6 +21,7 @@ export function GroupHeader({ group, hasMedia, selection }: GroupHeaderProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   const { sizes } = useTheme();
+  const isLargeText = useIsLargeText();
   const actions = useGroupActions(group, hasMedia);
   const isExtraction = group.archiveName !== null;
   const name = toDisplayText(group.archiveName ?? group.sender.name);
@@ -30,15 +31,18 @@ export function GroupHeader({ group, hasMedia, selection }: GroupHeaderProps): R
     <View style={styles.header}>
       {isExtraction ? <IconTile icon="archive" /> : <DeviceIllustration device={group.sender} size={sizes.thumbnail} />}
       <View style={styles.text}>
-        <Text role="heading" variant="sheetTitle" numberOfLines={1} ellipsizeMode="middle">
+        <Text role="heading" variant="sheetTitle" numberOfLines={isLargeText ? undefined : 1} ellipsizeMode="middle">
           {name}
         </Text>
-        <Text variant="secondary" color="textSecondary">
-          {joinDetails(
-            isExtraction ? t('inbox.extracted') : formatDateTime(group.receivedAt),
-            describeContent(t, group),
-          )}
-        </Text>
+        <View accessible style={styles.details}>
+          <Text
+            variant="secondary"
+            color="textSecondary"
+          >{`${isExtraction ? t('inbox.extracted') : formatDateTime(group.receivedAt)} · `}</Text>
+          <Text variant="secondary" color="textSecondary">
+            {describeContent(t, group)}
+          </Text>
+        </View>
       </View>
       {selection.isActive && group.fileCount > 0 && (
         <Checkbox
@@ -65,5 +69,6 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1, marginLeft: spacing.rowGap },
+  details: { flexDirection: 'row', flexWrap: 'wrap' },
   menu: { marginRight: -spacing.md },
 }));

@@ -17,8 +17,8 @@ export function OfferSummary({ prompt }: { prompt: IncomingPrompt }): ReactEleme
   const styles = useStyles();
   const { sizes } = useTheme();
   const { sender, fileCount, photoCount, videoCount } = prompt;
-  const isCompact =
-    useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT || sender.name.length > MAX_REGULAR_NAME_LENGTH;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_WINDOW_HEIGHT || sender.name.length > MAX_REGULAR_NAME_LENGTH;
   const otherCount = fileCount - photoCount - videoCount;
   return (
     <View style={styles.summary}>

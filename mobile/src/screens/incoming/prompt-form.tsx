@@ -8,6 +8,7 @@ import {
   Button,
   ButtonRow,
   FormGroup,
+  MAX_BAR_FONT_SCALE,
   ProgressRing,
   ScrollColumn,
   SwitchRow,
@@ -64,7 +65,13 @@ function Countdown({ expiresAt }: { expiresAt: number }): ReactElement {
   return (
     <View role="timer" style={styles.countdown}>
       <ProgressRing progress={(seconds * 1_000) / DEFAULT_TIMING.promptTimeoutMs} size={18} strokeWidth={2.5} />
-      <Text isTabular variant="secondary" color="textSecondary" style={styles.countdownLabel}>
+      <Text
+        isTabular
+        variant="secondary"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.countdownLabel}
+      >
         {t('incoming.countdown', { seconds })}
       </Text>
     </View>

@@ -15,6 +15,9 @@ import { createAssetPager } from './asset-pager.ts';
 import { PickerFailure, PickerMessage } from './picker-message.tsx';
 import { applySelection, type AssetSelection } from './use-asset-selection.ts';
 
+/** Leaves room for Select all on the same line. */
+const MAX_TITLE_FONT_SCALE = 1.6;
+
 /** The grid of the chosen album, below a bar that switches albums and selects all of one. */
 export function LibraryBrowser({
   selection,
@@ -74,7 +77,12 @@ export function LibraryBrowser({
           onPress={() => setIsChoosingAlbum(!isChoosingAlbum)}
           style={styles.albumButton}
         >
-          <Text variant="sheetTitle" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.albumTitle}>
+          <Text
+            variant="sheetTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={styles.albumTitle}
+          >
             {albumTitle}
           </Text>
           <View style={isChoosingAlbum && styles.flipped}>

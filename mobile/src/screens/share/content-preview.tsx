@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { FileIcon } from '../../components/files/file-icon.tsx';
 import { FileRow } from '../../components/files/file-row.tsx';
 import { getTotalSize } from '../../components/files/file-types.ts';
-import { describeContent } from '../../components/transfer/transfer-status.ts';
 import { FormGroup, Text } from '../../components/ui/index.ts';
+import { joinDetails } from '../../format/details.ts';
+import { formatBytes } from '../../format/sizes.ts';
 import type { OutgoingContent } from '../../stores/app-stores.ts';
 import { createStyles } from '../../theme/index.ts';
 
@@ -35,8 +36,11 @@ function FilesPreview({ files }: { files: SourceFile[] }): ReactElement | null {
   return (
     <FileRow
       leading={<FileIcon isSource file={file} uri={file.uri} />}
-      name={items.length > 1 ? t('send.devices.moreFiles', { name: file.name, count: items.length - 1 }) : file.name}
-      detail={describeContent(t, { text: null, fileCount: items.length, totalBytes: getTotalSize(files) })}
+      name={file.name}
+      detail={joinDetails(
+        items.length > 1 && t('send.devices.moreFiles', { count: items.length - 1 }),
+        formatBytes(getTotalSize(files)),
+      )}
     />
   );
 }

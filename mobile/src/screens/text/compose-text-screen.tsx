@@ -1,8 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { toast } from 'sonner-native';
 import { useAdapters } from '../../app-context.tsx';
 import { FirstContactNotice, TargetsHeader } from '../../components/transfer/send-targets.tsx';
 import { getTextLimitError } from '../../components/transfer/text-limit.ts';
@@ -13,10 +14,9 @@ import { useSendContent } from '../../hooks/use-send-content.ts';
 import { useSubmission } from '../../hooks/use-submission.ts';
 import type { RootScreenProps } from '../../navigation/routes.ts';
 import { createStyles } from '../../theme/index.ts';
-import { toast } from 'sonner-native';
 
-/** Leaves the buttons above the keyboard on a phone of ordinary size. */
-const INPUT_HEIGHT = 168;
+/** The input's share of the window height, which leaves room for the buttons above the keyboard. */
+const INPUT_HEIGHT_FRACTION = 0.22;
 
 export function ComposeTextScreen({ navigation, route }: RootScreenProps<'ComposeText'>): ReactElement {
   const { t } = useTranslation();
@@ -28,6 +28,7 @@ export function ComposeTextScreen({ navigation, route }: RootScreenProps<'Compos
   const sendContent = useSendContent();
   const { isSubmitting, error, submitAction } = useSubmission();
   const [text, setText] = useState('');
+  const inputHeight = useWindowDimensions().height * INPUT_HEIGHT_FRACTION;
   const isBlank = text.trim() === '';
   const limitError = getTextLimitError(t, text);
 
@@ -66,7 +67,7 @@ export function ComposeTextScreen({ navigation, route }: RootScreenProps<'Compos
               value={text}
               onChangeText={setText}
               error={limitError ?? error}
-              style={styles.input}
+              style={[styles.input, { height: inputHeight }]}
             />
             <ButtonRow>
               <Button
@@ -94,5 +95,5 @@ export function ComposeTextScreen({ navigation, route }: RootScreenProps<'Compos
 const useStyles = createStyles(({ spacing }) => ({
   body: { flex: 1 },
   form: { gap: spacing.lg },
-  input: { height: INPUT_HEIGHT, textAlignVertical: 'top' },
+  input: { textAlignVertical: 'top' },
 }));

@@ -20,7 +20,7 @@ export const sendStrings = {
   devices: {
     title: 'Choose devices',
     heading: 'Devices',
-    moreFiles: '{{name}} and {{count, number}} more',
+    moreFiles: 'and {{count, number}} more',
     empty: {
       title: 'Looking for devices…',
       message: 'Open Crosslane on the other device, and join the same Wi-Fi or hotspot.',
