@@ -34,7 +34,7 @@ export async function startExpoServers({ hostUrl, serverUrl, lanAddress }: ExpoS
         name: 'phone',
         command: `npx expo start --dev-client ${lanAddress ? '--lan' : '--localhost'} --port ${phonePort}`,
         cwd: MOBILE_DIRECTORY,
-        env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_SERVER_URL: serverUrl },
+        env: { ...EXPO_ENVIRONMENT, CROSSLANE_SERVER_URL: serverUrl },
       },
     ],
     { killOthersOn: ['failure', 'success'] },

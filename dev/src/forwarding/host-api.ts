@@ -42,6 +42,12 @@ export interface HostGallery extends Pick<GalleryWriter, 'saveFile' | 'saveLiveP
   listAssets: () => Promise<GalleryAsset[]>;
 }
 
+interface HttpRequest {
+  method: string;
+  headers: Record<string, string>;
+  body?: string;
+}
+
 /** One launch of the previewed app. */
 export interface DeviceSession {
   adapters: HostAdapters;
@@ -51,6 +57,7 @@ export interface DeviceSession {
   rootDirectories: Record<string, string>;
   /** Absolute path of the stand-in for a phone's shared storage. */
   storageDirectory: string;
+  sendHttpRequest: (url: string, request: HttpRequest) => Promise<{ status: number; body: string }>;
   subscribeToShares: (listener: (share: IncomingShare) => void) => Promise<() => void>;
 }
 

@@ -61,6 +61,10 @@ export async function createPreviewDevice({
       gallery,
       rootDirectories: { [INBOX_ROOT]: inboxDirectory, [PRIVATE_ROOT]: privateDirectory },
       storageDirectory,
+      async sendHttpRequest(url, request) {
+        const response = await fetch(url, request);
+        return { status: response.status, body: await response.text() };
+      },
       async subscribeToShares(listener) {
         shareListeners.add(listener);
         return () => void shareListeners.delete(listener);

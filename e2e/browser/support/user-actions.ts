@@ -55,6 +55,10 @@ export async function pressControl(page: Page, label: string): Promise<void> {
   await waitForRender(page);
 }
 
+export async function pressControls(page: Page, ...labels: string[]): Promise<void> {
+  for (const label of labels) await pressControl(page, label);
+}
+
 /** Presses the control and keeps the pointer down. */
 export async function holdControl(page: Page, label: string): Promise<void> {
   const control = await findControl(page, label);
@@ -73,4 +77,10 @@ export async function swipeControlLeft(page: Page, label: string): Promise<void>
 
 export async function typeText(page: Page, label: string, text: string): Promise<void> {
   await filterReachable(page.getByLabel(label)).and(page.locator('input, textarea')).first().fill(text);
+}
+
+/** Presses a control that opens the file chooser, and chooses the file or directory at `chosenPath`. */
+export async function choosePath(page: Page, label: string, chosenPath: string): Promise<void> {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, label)]);
+  await fileChooser.setFiles(chosenPath);
 }

@@ -48,6 +48,15 @@ body > [style*='safe-area-inset-top'] {
   scrollbar-width: none;
 }
 
+/* A mouse drag is a gesture, as a finger's is, and neither selects text nor drags an image. */
+body {
+  user-select: none;
+}
+
+img {
+  -webkit-user-drag: none;
+}
+
 input,
 textarea {
   outline: none;

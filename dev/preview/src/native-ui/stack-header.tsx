@@ -45,7 +45,7 @@ export function StackHeader({ options, routeName, topInset, isScrolled, onBack }
       data-large={isLarge}
       // iOS insets the scroll view under a large title. A browser does not, so that header stays in the flow.
       data-floating={headerTransparent && !headerLargeTitleEnabled}
-      style={{ height: HEADER_HEIGHT, paddingTop: topInset, backgroundColor }}
+      style={{ gridTemplateRows: HEADER_HEIGHT, paddingTop: topInset, backgroundColor }}
     >
       <div className="header-left">
         {onBack && headerBackVisible && <BackButton onBack={onBack} />}

@@ -71,6 +71,11 @@
   margin-left: -8px;
 }
 
+.header[data-large='true'] .header-left:not(:empty) + .header-title {
+  grid-area: 2 / 1 / auto / -1;
+  padding-bottom: 6px;
+}
+
 .header-left,
 .header-right,
 .header-title {
@@ -84,6 +89,7 @@
 }
 
 .header-right {
+  grid-column: 3;
   justify-content: flex-end;
 }
 
