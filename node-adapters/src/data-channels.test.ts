@@ -49,12 +49,21 @@ test('a malformed offer closes the channel', () => {
   expect(onClose).toHaveBeenCalledOnce();
 });
 
-test('the process exits once its channels are closed', async () => {
+test('the process exits after connections were closed at every stage of their handshake', async () => {
   const script = `
+    import { setTimeout } from 'node:timers/promises';
     import { createDataChannelAdapter } from './data-channels.ts';
-    const channel = createDataChannelAdapter({ bindAddress: '127.0.0.1' }).openDataChannel({
-      isInitiator: true, stunUrls: [], onOpen() {}, onSignal: () => channel.close(), onClose: () => console.log('closed'),
-    });`;
+    const { openDataChannel } = createDataChannelAdapter({ bindAddress: '127.0.0.1' });
+    const options = { stunUrls: [], onOpen() {}, onClose() {} };
+    for (let delayMs = 0; delayMs < 40; delayMs++) {
+      const initiator = openDataChannel({ ...options, isInitiator: true, onSignal: (s) => responder.applySignal(s) });
+      const responder = openDataChannel({ ...options, isInitiator: false, onSignal: (s) => initiator.applySignal(s) });
+      await setTimeout(delayMs);
+      responder.close();
+      await setTimeout(5);
+      initiator.close();
+    }
+    console.log('closed');`;
 
   const options = { cwd: import.meta.dirname, timeout: 30_000 };
   const { stdout } = await promisify(execFile)(process.execPath, ['--eval', script], options);

@@ -1,8 +1,15 @@
 import { createRequire } from 'node:module';
+import { clearTimeout, setTimeout } from 'node:timers';
 import type { DataChannel, DataChannelAdapter, DataChannelOptions } from '@crosslane/core';
 import type * as NodeDataChannel from 'node-datachannel';
 
 const CHANNEL_LABEL = 'crosslane';
+const RELEASE_DELAY_MS = 1_000;
+
+// The library's state is process-wide, so these cover every adapter.
+const openConnections = new Set<NodeDataChannel.PeerConnection>();
+const unreleasedChannels = new Set<NodeDataChannel.DataChannel>();
+let releaseTimer: NodeJS.Timeout | undefined;
 
 export interface DataChannelAdapterOptions {
   /** The only local IP address that ICE uses. Default: every interface. */
@@ -14,18 +21,31 @@ function loadLibrary(): typeof NodeDataChannel {
   return createRequire(import.meta.url)('node-datachannel') as typeof NodeDataChannel;
 }
 
+/**
+ * A channel keeps the process alive until the library reports its close, which can fail to happen when the connection
+ * ends while the channel opens. Only `cleanup` releases it then, and that closes every connection.
+ */
+function releaseChannelsIfIdle(): void {
+  if (openConnections.size > 0 || unreleasedChannels.size === 0) return;
+  unreleasedChannels.clear();
+  loadLibrary().cleanup();
+}
+
 function openDataChannel(options: DataChannelOptions, adapterOptions: DataChannelAdapterOptions): DataChannel {
   const { PeerConnection } = loadLibrary();
   const connection = new PeerConnection(CHANNEL_LABEL, { ...adapterOptions, iceServers: [...options.stunUrls] });
   let channel: NodeDataChannel.DataChannel | null = null;
   let isClosed = false;
+  openConnections.add(connection);
 
-  /** Native callbacks keep the process alive until both objects are closed. */
   function close(): void {
     if (isClosed) return;
     isClosed = true;
     channel?.close();
     connection.close();
+    openConnections.delete(connection);
+    clearTimeout(releaseTimer);
+    releaseTimer = setTimeout(releaseChannelsIfIdle, RELEASE_DELAY_MS).unref();
     options.onClose();
   }
 
@@ -40,11 +60,15 @@ function openDataChannel(options: DataChannelOptions, adapterOptions: DataChanne
   }
 
   function attachChannel(newChannel: NodeDataChannel.DataChannel): void {
+    unreleasedChannels.add(newChannel);
+    newChannel.onClosed(() => {
+      unreleasedChannels.delete(newChannel);
+      close();
+    });
     if (isClosed || channel) return newChannel.close();
     channel = newChannel;
     channel.onOpen(options.onOpen);
     channel.onMessage((message) => (message instanceof Uint8Array ? options.onMessage(message) : close()));
-    channel.onClosed(close);
     channel.onError(close);
   }
 

@@ -1,4 +1,5 @@
 import type { ByteStream } from '../adapters/index.ts';
+import { Signal } from '../concurrency/signal.ts';
 import type { TunnelMessage } from './signaling-schemas.ts';
 import type { SignaledTransport, TransportHandlers } from './transports.ts';
 import { createTunnel } from './tunnel.ts';
@@ -20,11 +21,9 @@ export function startTunnelSession(
   openTimeoutMs: number,
 ): TunnelSession {
   let resolveOpened: (stream: ByteStream | null) => void;
-  let resolveClosed: () => void;
   const opened = new Promise<ByteStream | null>((resolve) => (resolveOpened = resolve));
-  const closed = new Promise<void>((resolve) => (resolveClosed = resolve));
+  const closeSignal = new Signal();
   let abortTimer: ReturnType<typeof setTimeout> | undefined;
-  let isClosed = false;
 
   const tunnel = createTunnel({ send: (message) => transport.send(message), close: abort });
   const transport = createTransport({
@@ -37,25 +36,24 @@ export function startTunnelSession(
   });
 
   function abort(): void {
-    if (isClosed) return;
-    isClosed = true;
+    if (closeSignal.isTriggered) return;
+    closeSignal.trigger();
     clearTimeout(abortTimer);
     transport.close();
     tunnel.handleTransportClose();
     resolveOpened(null);
-    resolveClosed();
   }
 
   function abortAfter(timeoutMs: number): void {
     clearTimeout(abortTimer);
-    if (!isClosed) abortTimer = setTimeout(abort, timeoutMs);
+    if (!closeSignal.isTriggered) abortTimer = setTimeout(abort, timeoutMs);
   }
 
   function handleSignaling(message: TunnelMessage): void {
     if (message.type === 'tunnel_refused') abort();
-    else if (!isClosed) transport.handleSignaling(message);
+    else if (!closeSignal.isTriggered) transport.handleSignaling(message);
   }
 
   abortAfter(openTimeoutMs);
-  return { opened, closed, handleSignaling, abort, abortAfter };
+  return { opened, closed: closeSignal.promise, handleSignaling, abort, abortAfter };
 }

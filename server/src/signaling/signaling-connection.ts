@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { clearTimeout, setTimeout } from 'node:timers';
 import { clientMessageSchema, parseJson, SIGNALING_PING_INTERVAL_MS, type ServerMessage } from '@crosslane/core/remote';
 import type { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { WebSocket } from 'ws';
