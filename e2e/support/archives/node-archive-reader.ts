@@ -4,7 +4,6 @@ import { createArchiveReader, type PageHost, type SevenZipAssetName } from '@cro
 import { createZipLibraryStandIn } from '@crosslane/dev/archives/zip-library-stand-in.ts';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import type { BrowserContext } from 'playwright-core';
 
 const ASSET_MODULES: Record<SevenZipAssetName, string> = {
   'page.js': '@crosslane/core/dist/seven-zip/page.txt',
@@ -25,14 +24,4 @@ export function createNodeArchiveReader(
     zipLibrary: createZipLibraryStandIn(fileSystem),
     loadAsset: (name) => readFile(createRequire(import.meta.url).resolve(ASSET_MODULES[name])),
   });
-}
-
-export function createPlaywrightPageHost(browserContext: BrowserContext): PageHost {
-  return {
-    async openPage(url) {
-      const page = await browserContext.newPage();
-      await page.goto(url, { waitUntil: 'commit' });
-      return () => page.close();
-    },
-  };
 }

@@ -3,8 +3,6 @@ import { createEntry, createGroup, summarizeEntries } from '../sample-data/inbox
 import { MB } from '../sample-data/units.ts';
 import type { Scenario, ScenarioStep } from '../scenario.ts';
 
-export const SAMPLE_ARCHIVE_PASSWORD = 'lighthouse';
-
 const ZIP_NAME = 'Coast trip maps and bookings, summer 2026.zip';
 const RAR_NAME = 'Coast trip.part1.rar';
 const RAR_SIGNATURE = new TextEncoder().encode('Rar!\x1a\x07\x01\x00');
@@ -59,14 +57,14 @@ export function createArchiveScenario(
 }
 
 const EXTRACT_ALL = { press: 'Extract all' };
-const password = SAMPLE_ARCHIVE_PASSWORD;
+const password = 'lighthouse';
 
 export const archiveViewerScenarios: Scenario[] = [
   createArchiveScenario('loading', 'Reading the archive', { listingResult: 'pending' }),
-  createArchiveScenario('tree', 'North coast.png', { steps: [{ press: 'Maps' }] }),
+  createArchiveScenario('tree', 'North coast.png', {}),
   {
     ...createArchiveScenario('selection', '3 selected', {
-      steps: [{ press: 'Select Bookings' }, { press: 'Maps' }, { press: 'North coast.png' }, { press: 'Bookings' }],
+      steps: [{ press: 'Select Bookings' }, { press: 'North coast.png' }, { press: 'Photos' }],
     }),
     isMain: true,
   },

@@ -12,7 +12,7 @@ import { View } from 'react-native';
 import { Banner, SectionHeading, TextButton } from '../../components/ui/index.ts';
 import { createStyles } from '../../theme/index.ts';
 import { ExtractionBar } from './extraction-bar.tsx';
-import { listNodeRows, listRejectedRows, listWrapperIds, type ListRow } from './list-rows.ts';
+import { listInitiallyExpandedIds, listNodeRows, listRejectedRows, type ListRow } from './list-rows.ts';
 import { NodeRow } from './node-row.tsx';
 import { RejectedRow } from './rejected-row.tsx';
 
@@ -26,7 +26,7 @@ export function ArchiveContents({ archive, password }: { archive: Archive; passw
   const hasContents = root.children.length > 0;
   const hasManyRejections = rejectedEntries.length > MAX_EXPANDED_REJECTIONS;
   const [selection, setSelection] = useState<ArchiveSelection>(new Set());
-  const [expandedIds, setExpandedIds] = useState<ReadonlySet<string>>(() => new Set(listWrapperIds(root)));
+  const [expandedIds, setExpandedIds] = useState<ReadonlySet<string>>(() => new Set(listInitiallyExpandedIds(root)));
   const [areRejectionsVisible, setAreRejectionsVisible] = useState(!hasManyRejections);
 
   const rows = useMemo((): ListRow[] => {

@@ -1,10 +1,13 @@
 import { getFileTotals, MAX_ARCHIVE_ENTRIES, type Archive, type ArchiveSelection } from '@crosslane/core/archive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionBar, Banner, Button, ButtonRow, Text } from '../../components/ui/index.ts';
 import { joinDetails } from '../../format/details.ts';
 import { formatBytes } from '../../format/sizes.ts';
+import { useIsLargeText } from '../../hooks/use-is-large-text.ts';
 import { useRootNavigation } from '../../navigation/routes.ts';
+import { createStyles } from '../../theme/index.ts';
 import { ExtractionProgress } from './extraction-progress.tsx';
 import { PasswordDialog } from './password-dialog.tsx';
 import { useExtraction } from './use-extraction.ts';
@@ -18,8 +21,10 @@ interface ExtractionBarProps {
 /** Holds the extraction state, so that progress does not re-render the list. */
 export function ExtractionBar({ archive, password, selection }: ExtractionBarProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useRootNavigation();
-  const { state, startExtraction, unlockExtraction, resetExtraction } = useExtraction(archive, password);
+  const { state, startExtraction, unlockExtraction, resetExtraction } = useExtraction(archive, password, selection);
 
   if (state.status === 'running') {
     return (
@@ -73,20 +78,25 @@ export function ExtractionBar({ archive, password, selection }: ExtractionBarPro
           {joinDetails(
             hasSelection ? t('files.selected', { count: selection.size }) : null,
             formatBytes(totalBytes),
-            t('archive.destination'),
+            isLargeText ? null : t('archive.destination'),
           )}
         </Text>
       )}
-      <ButtonRow>
+      <View style={styles.buttons}>
         <Button
           label={t('archive.extractAll')}
           variant={hasSelection ? 'secondary' : 'primary'}
+          style={styles.button}
           onPress={() => startExtraction(archive.root.children)}
         />
         {hasSelection && (
-          <Button label={t('archive.extractSelected')} onPress={() => startExtraction([...selection])} />
+          <Button
+            label={t('archive.extractSelected')}
+            style={styles.button}
+            onPress={() => startExtraction([...selection])}
+          />
         )}
-      </ButtonRow>
+      </View>
       {state.status === 'locked' && (
         <PasswordDialog
           onSubmit={(typedPassword) => unlockExtraction(state.nodes, typedPassword)}
@@ -96,3 +106,9 @@ export function ExtractionBar({ archive, password, selection }: ExtractionBarPro
     </ActionBar>
   );
 }
+
+// At equal widths, "Extract selected" would wrap on a narrow phone.
+const useStyles = createStyles(({ spacing }) => ({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.buttonGap },
+  button: { flexGrow: 1 },
+}));

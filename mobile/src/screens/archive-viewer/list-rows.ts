@@ -1,5 +1,7 @@
 import type { ArchiveNode, DirectoryNode, RejectedEntry } from '@crosslane/core/archive';
 
+const MAX_INITIAL_ROWS = 24;
+
 export type ListRow =
   | { type: 'rejected'; id: string; rejectedEntry: RejectedEntry }
   | { type: 'heading'; id: string }
@@ -21,8 +23,11 @@ export function listRejectedRows(rejectedEntries: readonly RejectedEntry[]): Lis
   }));
 }
 
-/** Returns the directories that wrap all of the content. They start expanded, so the list is never one closed row. */
-export function listWrapperIds({ children }: DirectoryNode): string[] {
-  const [child] = children;
-  return children.length === 1 && child?.type === 'directory' ? [child.id, ...listWrapperIds(child)] : [];
+/** Expands the directories that wrap all of the content, and the level below them when it is short. */
+export function listInitiallyExpandedIds({ children }: DirectoryNode): string[] {
+  const directories = children.filter((node) => node.type === 'directory');
+  const [wrapper] = directories;
+  if (wrapper && children.length === 1) return [wrapper.id, ...listInitiallyExpandedIds(wrapper)];
+  const rowCount = directories.reduce((count, directory) => count + directory.children.length, children.length);
+  return rowCount <= MAX_INITIAL_ROWS ? directories.map((directory) => directory.id) : [];
 }

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAdapters } from '../../app-context.tsx';
 import { getFileIconName } from '../../components/files/file-types.ts';
-import { Checkbox, CheckboxMark, Icon, Separator, Text, Touchable } from '../../components/ui/index.ts';
+import { Checkbox, CheckboxMark, Icon, Separator, Text, Touchable, type IconName } from '../../components/ui/index.ts';
 import { joinDetails } from '../../format/details.ts';
 import { formatBytes } from '../../format/sizes.ts';
+import { useIsLargeText } from '../../hooks/use-is-large-text.ts';
 import { createStyles, useTheme } from '../../theme/index.ts';
 import { formatFileTotals } from './format-file-totals.ts';
 
@@ -16,6 +17,12 @@ const CHEVRON_SIZE = 16;
 /** Deeper rows are not indented further, which keeps room for their names. */
 const MAX_INDENT_DEPTH = 4;
 const CHECKBOX_VALUES = { none: false, partial: 'mixed', all: true } as const;
+const OUTLINE_ICON_NAMES: Partial<Record<IconName, IconName>> = { documentFilled: 'document', fileFilled: 'file' };
+
+function getOutlineIconName(node: ArchiveNode): IconName {
+  const iconName = getFileIconName(node);
+  return OUTLINE_ICON_NAMES[iconName] ?? iconName;
+}
 
 interface NodeRowProps {
   node: ArchiveNode;
@@ -41,6 +48,7 @@ export const NodeRow = memo(function NodeRow({
   const { haptics } = useAdapters();
   const { spacing } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const name = toDisplayText(node.name);
   const isExpandable = node.type === 'directory' && node.children.length > 0;
   const checkboxValue = CHECKBOX_VALUES[selectionState];
@@ -68,10 +76,10 @@ export const NodeRow = memo(function NodeRow({
       {node.type === 'directory' ? (
         <Icon name="directory" size={ROW_ICON_SIZE} color="accent" />
       ) : (
-        <Icon name={getFileIconName(node)} size={ROW_ICON_SIZE} color="textSecondary" />
+        <Icon name={getOutlineIconName(node)} size={ROW_ICON_SIZE} color="textSecondary" />
       )}
       <View style={styles.labels}>
-        <Text numberOfLines={1} ellipsizeMode="middle">
+        <Text numberOfLines={isLargeText ? undefined : 1} ellipsizeMode="middle">
           {name}
         </Text>
         <Text variant="secondary" color="textSecondary">

@@ -3,6 +3,7 @@ import {
   getFileTotals,
   type Archive,
   type ArchiveNode,
+  type ArchiveSelection,
   type FileTotals,
 } from '@crosslane/core/archive';
 import { useEffect, useRef, useState } from 'react';
@@ -30,12 +31,23 @@ interface Extraction {
 }
 
 /** Runs one extraction at a time, and reuses a password that worked. Unmounting cancels the extraction. */
-export function useExtraction(archive: Archive, listingPassword: string | null): Extraction {
+export function useExtraction(
+  archive: Archive,
+  listingPassword: string | null,
+  selection: ArchiveSelection,
+): Extraction {
   const context = useArchiveContext();
   const { haptics, logError } = useAdapters();
   const [state, setState] = useState<ExtractionState>({ status: 'idle' });
   const passwordRef = useRef(listingPassword);
   const controllerRef = useRef<AbortController>(null);
+
+  // A new selection dismisses the result of the previous extraction.
+  const [previousSelection, setPreviousSelection] = useState(selection);
+  if (selection !== previousSelection) {
+    setPreviousSelection(selection);
+    if (state.status === 'completed' || state.status === 'failed') setState({ status: 'idle' });
+  }
 
   useKeepAwake(state.status === 'running');
   useEffect(() => () => controllerRef.current?.abort(), []);

@@ -26,7 +26,7 @@ export const archiveStrings = {
     enter: 'Enter password',
     unlock: 'Unlock',
     empty: 'Enter the password.',
-    wrong: 'Wrong password. Check capital letters and try again.',
+    wrong: 'Wrong password. Try again.',
   },
   rejected: {
     title_one: '{{count, number}} item was blocked',
@@ -61,15 +61,15 @@ export const archiveStrings = {
     },
     unsupported: {
       title: 'Unsupported archive',
-      message: 'Crosslane opens ZIP, RAR, 7z and TAR, but can’t read the way this one was packed.',
+      message: 'Crosslane opens ZIP, RAR, 7z and TAR. This one is packed another way.',
     },
     missing_volume: {
       title: 'A part is missing',
-      message: 'This archive is split into several files. Ask the sender for the other parts, then try again.',
+      message: 'This archive is split into several files. Ask the sender for the other parts.',
     },
     too_many_entries: {
       title: 'Too many files',
-      message: 'Crosslane extracts archives of up to {{limit, number}} files and folders. Another app may open it.',
+      message: 'Crosslane extracts archives of up to {{limit, number}} files and folders.',
     },
     wrong_password: {
       title: 'Wrong password',
