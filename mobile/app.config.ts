@@ -1,8 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 import packageJson from './package.json';
 
+const environment = process.env as Record<string, string | undefined>;
+
 const APPLICATION_ID = 'app.crosslane.mobile';
-const BUILD_NUMBER = Number(process.env.CROSSLANE_BUILD_NUMBER || 1);
+const BUILD_NUMBER = Number(environment.CROSSLANE_BUILD_NUMBER || 1);
 const MAX_SHARED_ITEM_COUNT = 1_000;
 
 const CAMERA_USAGE = 'Crosslane uses the camera to scan the pairing code of another device.';
@@ -143,7 +145,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   primaryColor: '#1B54F0',
-  extra: { serverUrl: process.env.CROSSLANE_SERVER_URL || undefined },
+  extra: { serverUrl: environment.CROSSLANE_SERVER_URL || undefined },
   ios,
   android,
   plugins,

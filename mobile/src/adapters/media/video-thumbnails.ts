@@ -22,7 +22,12 @@ async function extractFirstFrame(uri: string, maxSize: number): Promise<VideoThu
   const videoUri = Platform.OS === 'android' && !isContentUri(uri) ? new File(uri).contentUri : uri;
   const player = createVideoPlayer(null);
   try {
+    const sourceChanged = new Promise((resolve) =>
+      player.addListener('sourceChange', ({ source }) => source && resolve(source)),
+    );
     await player.replaceAsync(videoUri);
+    // On iOS, replaceAsync resolves before the player has the new item.
+    if (Platform.OS === 'ios') await sourceChanged;
     const [thumbnail] = await player.generateThumbnailsAsync([0], { maxWidth: maxSize, maxHeight: maxSize });
     if (!thumbnail) throw new Error(`the video at ${uri} has no decodable frame`);
     return thumbnail;

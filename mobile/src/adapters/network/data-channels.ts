@@ -1,6 +1,6 @@
 import type { ChannelSignal, DataChannel, DataChannelAdapter, DataChannelOptions } from '@crosslane/core';
 import pLimit from 'p-limit';
-import { RTCPeerConnection } from 'react-native-webrtc';
+import { RTCPeerConnection, type RTCSessionDescription } from 'react-native-webrtc';
 
 const CHANNEL_LABEL = 'crosslane';
 
@@ -41,7 +41,8 @@ function openDataChannel(options: DataChannelOptions): DataChannel {
   }
 
   async function sendDescription(type: 'offer' | 'answer'): Promise<void> {
-    const description = type === 'offer' ? await connection.createOffer() : await connection.createAnswer();
+    const creation = type === 'offer' ? connection.createOffer() : connection.createAnswer();
+    const description = (await creation) as RTCSessionDescription;
     await connection.setLocalDescription(description);
     options.onSignal({ type, sdp: description.sdp });
   }
