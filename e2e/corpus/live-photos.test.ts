@@ -15,6 +15,7 @@ import {
   hashBytes,
   hashImageData,
   listPackets,
+  readBinaryTag,
   readContentIdentifier,
   readSource,
   readStillMetadata,
@@ -110,3 +111,19 @@ describe.each(pairs)('$name', ({ name, still, video, expected }) => {
     expect(readVideoMetadata(roundTripVideoPath)).toEqual(readVideoMetadata(videoPath));
   });
 });
+
+// ExifTool 12 does not read a Samsung trailer inside the `mpvd` box of a HEIC.
+test.each(pairs.filter(({ still }) => /\.jpe?g$/i.test(still.file)))(
+  '$name as a motion photo has the unchanged video in its Samsung trailer',
+  async ({ name, still, video }) => {
+    const outputPath = join(outputDirectory, `${name}.samsung.jpg`);
+
+    const { file } = await createMotionPhoto({
+      still: readSource(join(directory, still.file)),
+      video: readSource(join(directory, video.file)),
+    });
+    await writeSource(file, outputPath);
+
+    expect(hashBytes(readBinaryTag(outputPath, 'EmbeddedVideoFile'))).toBe(video.sha256);
+  },
+);

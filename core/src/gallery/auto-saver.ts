@@ -81,6 +81,7 @@ export class AutoSaver {
     if (items.length > 0 && !(await ensureAccess())) return;
 
     for (const item of items.filter((candidate) => getItemFiles(candidate).some(isPending))) {
+      // When the setting was turned off, the next run removes the job.
       if (this.task.isStopped || !this.isEnabled()) return this.task.requestRun();
       const isIncomplete = await inspector.isIncompletePair(item);
       // A retry of a failed or canceled transfer can still deliver the other half.

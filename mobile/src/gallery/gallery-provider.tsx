@@ -1,4 +1,5 @@
 import { createGalleryService, type GalleryService } from '@crosslane/core/gallery';
+import { Image } from 'expo-image';
 import { createContext, use, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useAdapters, useEngine } from '../app-context.tsx';
 import { VideoThumbnailCache } from '../components/media/video-thumbnail-cache.ts';
@@ -22,7 +23,7 @@ export function GalleryProvider({ children }: { children: ReactNode }): ReactEle
     }),
     [engine, adapters],
   );
-  const { service } = value;
+  const { service, videoThumbnailCache } = value;
 
   useEffect(() => {
     const unsubscribe = service.subscribe('autoSaveFinished', (summary) => {
@@ -35,6 +36,17 @@ export function GalleryProvider({ children }: { children: ReactNode }): ReactEle
       void stopService();
     };
   }, [service]);
+
+  // Thumbnails are cached by URI, and a file of a new group can take the URI of a deleted one.
+  useEffect(() => {
+    const seenGroupIds = new Set<string>();
+    return engine.subscribe('inboxChanged', (groupId) => {
+      if (seenGroupIds.has(groupId)) return;
+      seenGroupIds.add(groupId);
+      videoThumbnailCache.clearThumbnails();
+      void Image.clearMemoryCache();
+    });
+  }, [engine, videoThumbnailCache]);
 
   return <GalleryContext value={value}>{children}</GalleryContext>;
 }

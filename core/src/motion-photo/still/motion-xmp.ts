@@ -28,6 +28,8 @@ const CONTAINER = 'http://ns.google.com/photos/1.0/container/';
 const ITEM = 'http://ns.google.com/photos/1.0/container/item/';
 const MOTION_PROPERTY_PREFIXES = [`${CAMERA}MotionPhoto`, `${CAMERA}MicroVideo`, `${CONTAINER}Directory`];
 const UNKNOWN_TIMESTAMP = -1;
+const PACKET_HEADER = '<?xpacket begin="\uFEFF" id="W5M0MpCehiHzreSzNTczkc9d"?>';
+const PACKET_TRAILER = '<?xpacket end="w"?>';
 const EMPTY_XMP = `<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="${RDF}"><rdf:Description rdf:about=""/></rdf:RDF></x:xmpmeta>`;
 
 function parseXmp(xmp: Uint8Array | null): XmlElement {
@@ -86,7 +88,7 @@ export function replaceMotionXmp(xmp: Uint8Array | null, video: VideoDeclaration
     });
   }
   if (items.length > 1) description.children.push(serializeDirectory(items));
-  return new TextEncoder().encode(serializeXml(root));
+  return new TextEncoder().encode(PACKET_HEADER + serializeXml(root) + PACKET_TRAILER);
 }
 
 function removeMotionProperties(root: XmlElement): void {

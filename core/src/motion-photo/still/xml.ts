@@ -19,7 +19,13 @@ export interface XmlElement {
 }
 
 /** The parser's `preserveOrder` output, in which an element maps its name to its children. */
-type ParsedNode = { [name: string]: ParsedNode[] } & { ':@'?: Record<string, string>; '#text'?: string };
+interface ParsedNode {
+  [elementName: string]: unknown;
+  ':@'?: Record<string, string>;
+  '#text'?: string;
+  '#cdata'?: ParsedNode[];
+}
+
 type PrefixResolver = (prefix: string) => string;
 
 const ATTRIBUTE_PREFIX = '@_';
@@ -49,7 +55,7 @@ export function parseXml(text: string): XmlElement {
 }
 
 function convertNode(node: ParsedNode, resolveInParent: PrefixResolver): XmlNode {
-  if (node['#text'] !== undefined) return String(node['#text']);
+  if (node['#text'] !== undefined) return node['#text'];
   if (node['#cdata']) return `<![CDATA[${node['#cdata'][0]?.['#text'] ?? ''}]]>`;
   const rawAttributes = node[':@'] ?? {};
   const resolvePrefix: PrefixResolver = (prefix) =>
@@ -63,7 +69,7 @@ function convertNode(node: ParsedNode, resolveInParent: PrefixResolver): XmlNode
     return { name, expandedName: expandName(name), value };
   });
   const name = Object.keys(node).find((key) => key !== ':@') ?? '';
-  const children = (node[name] ?? []).map((child) => convertNode(child, resolvePrefix));
+  const children = ((node[name] ?? []) as ParsedNode[]).map((child) => convertNode(child, resolvePrefix));
   return { name, expandedName: expandName(name), attributes, children };
 }
 

@@ -1,6 +1,11 @@
 import type { InboxEntry } from '@crosslane/core';
 import { createJpeg, createMotionJpeg, createMp4 } from '@crosslane/core/motion-photo/testing';
-import { SAMPLE_LIVE_PHOTO, SAMPLE_MOTION_PHOTO, SAMPLE_VIDEOS } from '../../sample-media/manifest.ts';
+import {
+  SAMPLE_LIVE_PHOTO,
+  SAMPLE_MOTION_PHOTO,
+  SAMPLE_VIDEOS,
+  type SampleVideo,
+} from '../../sample-media/manifest.ts';
 import { LONG_NAME_PEER } from '../sample-data/devices.ts';
 import { createEntry, createGroup } from '../sample-data/inbox.ts';
 import type { Scenario, ScenarioSetup, ScenarioStep } from '../scenario.ts';
@@ -12,15 +17,20 @@ export const LIVE_PHOTO_NAME = SAMPLE_LIVE_PHOTO.still.name;
 const RAW_PHOTO_NAME = 'Studio portrait.tiff';
 const LONG_NAME = 'Sunset from the north pier on the last evening of the coast trip 7.jpg';
 
-function createViewerEntries(): InboxEntry[] {
+function createLivePhotoEntries({ fileName, posterFileName }: SampleVideo): InboxEntry[] {
   const pairFields = { kind: 'live_photo', pairKey: 'pair' } as const;
-  const { still, video } = SAMPLE_LIVE_PHOTO;
+  return [
+    createEntry({ ...pairFields, name: LIVE_PHOTO_NAME, uri: posterFileName }),
+    createEntry({ ...pairFields, name: SAMPLE_LIVE_PHOTO.video.name, uri: fileName }),
+  ];
+}
+
+function createViewerEntries(): InboxEntry[] {
   return [
     createEntry({ name: MOTION_PHOTO_NAME, kind: 'motion_photo' }),
     createEntry({ name: PHOTO_NAME }),
     createEntry({ name: VIDEO_NAME, durationMs: SAMPLE_VIDEOS[0].durationMs }),
-    createEntry({ ...pairFields, name: still.name, uri: still.fileName }),
-    createEntry({ ...pairFields, name: video.name, uri: video.fileName }),
+    ...createLivePhotoEntries(SAMPLE_LIVE_PHOTO.video),
     // No image decoder accepts a video.
     createEntry({ name: RAW_PHOTO_NAME, uri: SAMPLE_VIDEOS[1].fileName }),
   ];
@@ -55,7 +65,11 @@ const SAVE_STEPS: ScenarioStep[] = [{ press: 'Save to gallery' }];
 
 export const mediaViewerScenarios: Scenario[] = [
   createScenario('press-to-play', MOTION_PHOTO_NAME, 'Press and hold to play', { isMain: true }),
-  createScenario('playing', LIVE_PHOTO_NAME, 'LIVE', { steps: [{ press: 'Play Live Photo' }] }),
+  createScenario('playing', LIVE_PHOTO_NAME, 'LIVE', {
+    // The longest sample video is still playing when the screenshot is taken.
+    engine: () => ({ groups: [createGroup()], entries: createLivePhotoEntries(SAMPLE_VIDEOS[0]) }),
+    steps: [{ press: 'Play Live Photo' }],
+  }),
   createScenario('photo', MOTION_PHOTO_NAME, PHOTO_NAME, { steps: [{ press: `Show ${PHOTO_NAME}` }] }),
   createScenario('zoomed', LIVE_PHOTO_NAME, LIVE_PHOTO_NAME, { steps: [{ press: 'Zoom in' }] }),
   createScenario('video', VIDEO_NAME, '0:06', { isMain: true }),

@@ -19,6 +19,10 @@ export class VideoThumbnailCache {
     this.videoThumbnails = videoThumbnails;
   }
 
+  clearThumbnails(): void {
+    this.sources.clear();
+  }
+
   /** Resolves with null when the video cannot be decoded, or when `signal` aborts before its turn. */
   async loadThumbnail(uri: string, signal: AbortSignal): Promise<ImageProps['source']> {
     const source =

@@ -5,6 +5,7 @@ import { useTheme } from '../../theme/index.ts';
 export const FILMSTRIP_HEIGHT = 52;
 /** A touch that travels further is a swipe. */
 export const MAX_TAP_DISTANCE = 24;
+const MIN_HEIGHT_FOR_SEPARATE_BARS = 500;
 
 export interface Size {
   width: number;
@@ -25,7 +26,7 @@ export interface ViewerLayout {
   pageHeight: number;
 }
 
-/** In portrait, items fit between the bars. In landscape that would leave too little, so the bars overlap them. */
+/** Items fit between the bars, except on a phone in landscape, where the bars overlap them. */
 export function useViewerLayout(hasFilmstrip: boolean): ViewerLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -35,7 +36,7 @@ export function useViewerLayout(hasFilmstrip: boolean): ViewerLayout {
   const filmstripHeight = hasFilmstrip ? FILMSTRIP_HEIGHT + spacing.lg : 0;
   const bottomBarHeight = spacing.md + filmstripHeight + sizes.minTouchTarget + bottomPadding;
   const viewport =
-    width > height
+    height < MIN_HEIGHT_FOR_SEPARATE_BARS
       ? { top: 0, width, height }
       : { top: topBarHeight, width, height: height - topBarHeight - bottomBarHeight };
   return { viewport, topBarHeight, bottomBarHeight, bottomPadding, pageHeight: height };

@@ -7,9 +7,9 @@ export const galleryStrings = {
   details: {
     already_saved_one: '1 was already there.',
     already_saved_other: '{{count, number}} were already there.',
-    saved_as_two_files_one: 'Your gallery can’t play this moving photo, so it has the photo and the video.',
+    saved_as_two_files_one: 'Your gallery can’t keep this photo and its video together.',
     saved_as_two_files_other:
-      'Your gallery can’t play {{count, number}} moving photos, so each was saved as a photo and a video.',
+      'Your gallery can’t keep {{count, number}} photos and their videos together, so each was saved as two files.',
     saved_without_pair_one: 'Only one half of a Live Photo could be saved, so it won’t play as one.',
     saved_without_pair_other:
       'Only one half of {{count, number}} Live Photos could be saved, so they won’t play as one.',
