@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { MyDevicesScreen } from '../screens/account/my-devices-screen.tsx';
 import { SignInScreen } from '../screens/account/sign-in-screen.tsx';
 import { ArchiveViewerScreen } from '../screens/archive-viewer/archive-viewer-screen.tsx';
@@ -31,9 +30,10 @@ import { useTheme } from '../theme/index.ts';
 import type { RootStackParamList } from './routes.ts';
 import { getLargeTitleOptions, getSheetOptions, getStackOptions } from './screen-options.tsx';
 import { TabNavigator } from './tab-navigator.tsx';
+import { useFittedSheetOptions } from './use-fitted-sheet-options.ts';
 import { useStackNavigator } from './use-stack-navigator.ts';
 
-const TALL_SHEET_HEIGHT = 730;
+const TALL_SHEET_HEIGHT = 650;
 
 export function RootNavigator({ appVersion }: { appVersion: string }): ReactElement {
   const { t } = useTranslation();
@@ -42,8 +42,7 @@ export function RootNavigator({ appVersion }: { appVersion: string }): ReactElem
   const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
   const isSignedIn = useAccountState().account !== null;
   const promptSheet = usePromptSheetOptions();
-  const { height, fontScale } = useWindowDimensions();
-  const tallSheet = getSheetOptions(theme, [Math.min(1, (TALL_SHEET_HEIGHT * Math.max(1, fontScale)) / height)]);
+  const tallSheet = useFittedSheetOptions(TALL_SHEET_HEIGHT);
 
   if (!hasCompletedOnboarding) {
     return (

@@ -33,7 +33,10 @@ export function getLargeTitleOptions(theme: Theme, title: string): NativeStackNa
  * `detents` are ascending fractions of the available height. Android lays the content out for the last one, so a sheet
  * with an `ActionBar` must have only one.
  */
-export function getSheetOptions({ colors, isGlass, radii }: Theme, detents: number[]): NativeStackNavigationOptions {
+export function getSheetOptions(
+  { colors, isAndroid, isGlass, radii }: Theme,
+  detents: number[],
+): NativeStackNavigationOptions {
   return {
     presentation: 'formSheet',
     headerShown: false,
@@ -41,6 +44,6 @@ export function getSheetOptions({ colors, isGlass, radii }: Theme, detents: numb
     sheetAllowedDetents: detents,
     // iOS 26 matches the corners to those of the display.
     sheetCornerRadius: isGlass ? undefined : radii.sheet,
-    sheetGrabberVisible: true,
+    sheetGrabberVisible: !isAndroid,
   };
 }

@@ -9,7 +9,6 @@ export const SPACING = {
   xl: 20,
   xxl: 24,
   pageGutter: 16,
-  detailGutter: 20,
   onboardingGutter: 22,
   rowGap: 12,
   groupGap: 24,

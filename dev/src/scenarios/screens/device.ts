@@ -51,4 +51,10 @@ export const deviceScenarios: Scenario[] = [
     ...openPeer(REINSTALLED_PIXEL, { press: 'Words match' }),
     expectedText: 'Re-pair with Pixel 9?',
   },
+  {
+    screen: 'repair',
+    state: 'nothing-to-confirm',
+    ...openPeer(REINSTALLED_PIXEL, { waitFor: 'New fingerprint' }, { run: ({ engine }) => engine.setPeers([PIXEL]) }),
+    expectedText: 'Re-pair from the other device',
+  },
 ];

@@ -63,6 +63,16 @@ export const pairingScenarios: Scenario[] = [
     steps: scanCode(PIXEL_URL),
     expectedText: 'Can’t reach Pixel 9',
   },
+  {
+    screen: 'scan',
+    state: 'failed',
+    prepare({ engine, adapters }) {
+      engine.peers.pairPeer = () => Promise.reject(new Error('storage is full'));
+      adapters.logError = () => undefined;
+    },
+    steps: scanCode(PIXEL_URL),
+    expectedText: 'Couldn’t pair with Pixel 9',
+  },
   { screen: 'scan', state: 'paired', steps: scanCode(PIXEL_URL), expectedText: 'Paired with Pixel 9' },
   { screen: 'pairing-link', state: 'confirmation', steps: openUrl(PIXEL_URL), expectedText: 'Pair with Pixel 9?' },
   {

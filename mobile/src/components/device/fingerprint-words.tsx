@@ -69,6 +69,6 @@ export function FingerprintGroup({
 
 const useStyles = createStyles(({ spacing }) => ({
   columns: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
-  column: { flexShrink: 1, gap: spacing.xs },
+  column: { flexShrink: 1, minWidth: '22%', gap: spacing.xs },
   groupContent: { justifyContent: 'space-evenly', paddingVertical: spacing.md + spacing.xxs },
 }));

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createStyles, type ColorName } from '../../theme/index.ts';
+import { useWindowDimensions, View } from 'react-native';
+import { createStyles, useTheme, type ColorName } from '../../theme/index.ts';
 import { Icon, type IconName } from './icon.tsx';
-import { Text } from './text.tsx';
+import { MAX_FONT_SCALE, Text } from './text.tsx';
 
 interface IconLabelProps {
   icon: IconName;
@@ -10,11 +10,14 @@ interface IconLabelProps {
   color?: ColorName;
 }
 
+/** Secondary text after an icon that scales with it and stays on its first line. */
 export function IconLabel({ icon, label, color = 'textSecondary' }: IconLabelProps): ReactElement {
   const styles = useStyles();
+  const { fontSize, lineHeight } = useTheme().typography.secondary;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={15} color={color} />
+      <Icon name={icon} size={(fontSize + 1) * fontScale} color={color} style={{ height: lineHeight * fontScale }} />
       <Text variant="secondary" color={color} style={styles.label}>
         {label}
       </Text>
@@ -23,6 +26,6 @@ export function IconLabel({ icon, label, color = 'textSecondary' }: IconLabelPro
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
+  row: { flexDirection: 'row', gap: spacing.xs, flexShrink: 1 },
   label: { flexShrink: 1 },
 }));

@@ -8,7 +8,7 @@ export function useTabBarInset(): number {
   const { isAndroid, sizes, spacing } = useTheme();
   const { bottom } = useSafeAreaInsets();
   // The floating iOS bar extends into the safe area, down to just above the home indicator.
-  return sizes.tabBarHeight + (isAndroid ? bottom : Math.max(bottom - spacing.md, spacing.md));
+  return sizes.tabBarHeight + (isAndroid ? bottom : Math.max(bottom - spacing.md, spacing.lg));
 }
 
 interface TabScrollProps {

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStyles, useTheme } from '../../theme/index.ts';
 import { FieldError } from './field-error.tsx';
 import { useSurfaceColor } from './surface.tsx';
@@ -8,16 +8,15 @@ import { MAX_FONT_SCALE, Text } from './text.tsx';
 export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
   error?: string | null;
-  containerStyle?: StyleProp<ViewStyle>;
 }
 
-export function TextField({ label, error, style, containerStyle, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({ label, error, style, ...inputProps }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, isAndroid } = useTheme();
   const backgroundColor = useSurfaceColor();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.field, containerStyle]}>
+    <View style={styles.field}>
       <Text aria-hidden variant="secondaryMedium" color="textSecondary">
         {label}
       </Text>

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useTheme, type ColorName, type TextVariant } from '../../theme/index.ts';
 
-const MIN_TITLE_FONT_SIZE = 26;
-/** Titles are large already, so they scale less than body text, as the system's own do. */
-const MAX_TITLE_FONT_SCALE = 1.4;
+/** Large type stops scaling at this size, as the system's does, but always scales by `MIN_FONT_SCALE_LIMIT`. */
+const SCALED_FONT_SIZE_LIMIT = 36;
+const MIN_FONT_SCALE_LIMIT = 1.4;
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export const MAX_FONT_SCALE = 2;
@@ -29,9 +29,10 @@ export function Text({
 }: TextProps): ReactElement {
   const { typography, colors } = useTheme();
   const font = typography[variant];
+  const maxFontScale = Math.min(MAX_FONT_SCALE, Math.max(MIN_FONT_SCALE_LIMIT, SCALED_FONT_SIZE_LIMIT / font.fontSize));
   return (
     <NativeText
-      maxFontSizeMultiplier={font.fontSize >= MIN_TITLE_FONT_SIZE ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[font, { color: colors[color], textAlign: align }, isTabular && TABULAR_STYLE, style]}
       {...textProps}
     />

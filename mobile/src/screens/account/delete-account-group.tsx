@@ -5,11 +5,9 @@ import { useEngine } from '../../app-context.tsx';
 import { FormGroup, FormRow } from '../../components/ui/index.ts';
 import { useConfirmation } from '../../hooks/use-confirmation.ts';
 import { useRunAction } from '../../hooks/use-run-action.ts';
-import { createStyles } from '../../theme/index.ts';
 
 export function DeleteAccountGroup(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const engine = useEngine();
   const runAction = useRunAction();
   const requestConfirmation = useConfirmation();
@@ -27,10 +25,8 @@ export function DeleteAccountGroup(): ReactElement {
   }
 
   return (
-    <FormGroup style={styles.group}>
+    <FormGroup>
       <FormRow title={t('account.deletion.action')} titleColor="danger" onPress={() => runAction(deleteAccount)} />
     </FormGroup>
   );
 }
-
-const useStyles = createStyles(({ sizes }) => ({ group: { maxWidth: sizes.maxContentWidth } }));

@@ -20,6 +20,8 @@ import { LinkedDeviceRow } from './linked-device-row.tsx';
 import { useDeviceRefresh } from './use-device-refresh.ts';
 import { useSignOut } from './use-sign-out.ts';
 
+const MAX_LIST_WIDTH = 640;
+
 export function MyDevicesScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -40,7 +42,7 @@ export function MyDevicesScreen(): ReactElement {
           {devices && error && (
             <Banner title={t('account.devices.refreshFailed')} message={error} action={retryAction} />
           )}
-          <View style={styles.body}>
+          <View style={!devices && styles.placeholder}>
             {devices && <DeviceList devices={devices} />}
             {!devices && !error && <LoadingState label={t('account.devices.loading')} />}
             {!devices && error && (
@@ -88,12 +90,16 @@ function DeviceList({ devices }: { devices: LinkedDevice[] }): ReactElement {
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.pageGutter, paddingBottom: spacing.lg },
-  body: { minHeight: 7 * sizes.deviceRowHeight },
+  content: {
+    maxWidth: MAX_LIST_WIDTH,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.pageGutter,
+    paddingBottom: spacing.lg,
+  },
+  placeholder: { minHeight: 6 * sizes.deviceRowHeight },
   footer: {
     flexDirection: 'row',
     gap: spacing.rowGap,
-    marginTop: 'auto',
     paddingTop: spacing.groupGap,
     paddingHorizontal: spacing.xs,
   },

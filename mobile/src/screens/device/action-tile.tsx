@@ -51,9 +51,9 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
   content: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.buttonGap,
+    gap: spacing.sm,
     minHeight: sizes.tileHeight,
-    paddingLeft: spacing.xl,
+    paddingLeft: '11%',
     paddingVertical: spacing.sm,
   },
   labels: { flex: 1 },

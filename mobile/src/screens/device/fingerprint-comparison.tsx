@@ -7,6 +7,7 @@ import { DeviceHero } from '../../components/device/device-hero.tsx';
 import { FingerprintGroup } from '../../components/device/fingerprint-words.tsx';
 import { ActionBar, Button, ButtonRow, ScrollColumn } from '../../components/ui/index.ts';
 import { useConfirmation } from '../../hooks/use-confirmation.ts';
+import { useIsShortWindow } from '../../hooks/use-is-short-window.ts';
 import { useRunAction } from '../../hooks/use-run-action.ts';
 import { useRootNavigation } from '../../navigation/routes.ts';
 import { createStyles } from '../../theme/index.ts';
@@ -20,6 +21,7 @@ export function FingerprintComparison({ peer, newFingerprint }: { peer: Peer; ne
   const navigation = useRootNavigation();
   const runAction = useRunAction();
   const requestConfirmation = useConfirmation();
+  const isShortWindow = useIsShortWindow();
   const name = toDisplayText(peer.name);
 
   async function confirmWords(): Promise<void> {
@@ -51,7 +53,7 @@ export function FingerprintComparison({ peer, newFingerprint }: { peer: Peer; ne
         />
         <FingerprintGroup title={t('device.repair.newFingerprint')} fingerprint={newFingerprint} color="warning" />
       </ScrollColumn>
-      <ActionBar>
+      <ActionBar hasSeparator={isShortWindow}>
         <Button
           label={t('device.repair.scan')}
           icon="scan"

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEngine } from '../../app-context.tsx';
 import { ActionBar, AppIcon, Button, FeatureRow, ScrollColumn, Text } from '../../components/ui/index.ts';
-import { useIsLargeText } from '../../hooks/use-is-large-text.ts';
+import { useIsShortWindow } from '../../hooks/use-is-short-window.ts';
 import { useRunAction } from '../../hooks/use-run-action.ts';
 import { createStyles } from '../../theme/index.ts';
 
@@ -20,7 +20,7 @@ export function WelcomeScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const engine = useEngine();
   const runAction = useRunAction();
-  const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
   const hint = (
     <Text variant="secondary" color="textSecondary" align="center" style={styles.hint}>
       {t('welcome.permissionHint')}
@@ -49,10 +49,10 @@ export function WelcomeScreen(): ReactElement {
             message={t(`welcome.features.${name}.message`)}
           />
         ))}
-        {isLargeText && hint}
+        {isShortWindow && hint}
       </ScrollColumn>
-      <ActionBar style={styles.actions}>
-        {!isLargeText && hint}
+      <ActionBar hasSeparator={isShortWindow} style={styles.actions}>
+        {!isShortWindow && hint}
         <Button label={t('common.continue')} onPress={completeOnboarding} />
       </ActionBar>
     </View>

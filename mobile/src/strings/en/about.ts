@@ -23,7 +23,7 @@ export const aboutStrings = {
       server: {
         title: 'What the server stores',
         message:
-          'Nothing, unless you sign in. Then it keeps your e-mail address and each linked device’s ID, name, type, fingerprint and last-seen time, plus hashes of sign-in codes and sessions and short-lived counters that limit abuse.',
+          'Nothing, unless you sign in. Then it keeps a hash of your e-mail address, and each linked device’s ID, name, type, fingerprint and when it was last online. Sign-in codes, sessions and the addresses used to limit abuse are kept only as hashes.',
       },
       deletion: {
         title: 'Leaving',

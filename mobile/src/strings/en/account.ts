@@ -57,7 +57,7 @@ export const accountStrings = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'Your e-mail address and device list are erased from the server, and every device is signed out. Files on your devices stay. This can’t be undone.',
+      'Your account and device list are erased from the server, and every device is signed out. Files on your devices stay. This can’t be undone.',
     success: 'Account deleted',
   },
 } as const;

@@ -12,7 +12,6 @@ export const commonStrings = {
   done: 'Done',
   encrypted: 'Encrypted',
   loading: 'Loading',
-  moreActions: 'More actions',
   notNow: 'Not now',
   open: 'Open',
   openSettings: 'Open settings',

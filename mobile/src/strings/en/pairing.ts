@@ -7,7 +7,7 @@ export const pairingStrings = {
     hint: 'On the other device, tap Scan and point the camera at this code.',
     noNetwork: {
       title: 'Join a network first',
-      message: 'Your code holds this device’s address, so it appears once you’re on Wi-Fi or a hotspot.',
+      message: 'Your code appears once this device is on Wi-Fi or a hotspot.',
     },
   },
   scan: {
