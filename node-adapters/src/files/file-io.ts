@@ -3,8 +3,8 @@ import type { FileHandle } from 'node:fs/promises';
 import { promisify } from 'node:util';
 
 // Calls that run once per small file use plain descriptors, which cost less CPU time than a `FileHandle`.
+// Closing does not wait for the disk, so it skips the thread pool.
 const openDescriptor = promisify(fs.open);
-const closeDescriptor = promisify(fs.close);
 const writeDescriptor = promisify(fs.writev);
 const syncDescriptor = promisify(fs.fsync);
 
@@ -46,7 +46,7 @@ export async function writeWholeFile(path: string, slices: readonly Uint8Array[]
   try {
     await writeSlices((buffers, position) => writeDescriptor(descriptor, buffers, position), 0, slices);
   } finally {
-    await closeDescriptor(descriptor);
+    fs.closeSync(descriptor);
   }
 }
 

@@ -25,6 +25,13 @@ function simulateSeparateFileSystems() {
   });
 }
 
+function failNextCopyMidway() {
+  vi.mocked(copyFile).mockImplementationOnce(async (_sourcePath, copyPath) => {
+    writeFileSync(copyPath, 'n');
+    throw createSystemError('ENOSPC');
+  });
+}
+
 describe.each([
   ['across file systems', simulateSeparateFileSystems],
   ['without hard links', () => vi.mocked(link).mockRejectedValue(createSystemError('EPERM'))],
@@ -53,27 +60,22 @@ describe.each([
 test('a failed copy keeps the source and leaves nothing in the output directory', async () => {
   const { sourcePath, outputDirectory, destinationPath } = createPaths();
   simulateSeparateFileSystems();
-  vi.mocked(copyFile).mockImplementation(async (_sourcePath, copyPath) => {
-    writeFileSync(copyPath, 'n');
-    throw createSystemError('ENOSPC');
-  });
+  failNextCopyMidway();
 
   await expect(moveFile(sourcePath, destinationPath, null)).rejects.toThrow('ENOSPC');
 
   expect([existsSync(sourcePath), readdirSync(outputDirectory)]).toEqual([true, []]);
 });
 
-test.each([
-  ['within a file system', vi.fn()],
-  ['across file systems', simulateSeparateFileSystems],
-])('completes a move %s that ended before the source was deleted', async (_description, simulateFileSystem) => {
+test('a repeated move deletes the hidden copy that an interrupted one left', async () => {
   const { sourcePath, outputDirectory, destinationPath } = createPaths();
-  simulateFileSystem();
+  simulateSeparateFileSystems();
+  failNextCopyMidway();
   vi.mocked(unlink).mockResolvedValue();
-  await moveFile(sourcePath, destinationPath, null);
+  await expect(moveFile(sourcePath, destinationPath, null)).rejects.toThrow('ENOSPC');
   vi.mocked(unlink).mockReset();
 
   await moveFile(sourcePath, destinationPath, null);
 
-  expect([existsSync(sourcePath), readdirSync(outputDirectory)]).toEqual([false, ['report.pdf']]);
+  expect(readdirSync(outputDirectory)).toEqual(['report.pdf']);
 });

@@ -1,5 +1,5 @@
 import { constants, lstatSync, renameSync } from 'node:fs';
-import { copyFile, link, lstat, unlink, utimes } from 'node:fs/promises';
+import { copyFile, link, unlink, utimes } from 'node:fs/promises';
 import { hash } from 'node:crypto';
 import { dirname, join } from 'node:path';
 import { FileError } from '@crosslane/core';
@@ -9,43 +9,31 @@ import { syncPath } from './file-io.ts';
 /** What `link` reports on file systems without hard links, such as FAT and some network shares. */
 const UNSUPPORTED_LINK_CODES = ['EPERM', 'ENOTSUP', 'ENOSYS', 'EISDIR'];
 
-/** Moves a file without overwriting. Repeating a move that a crash interrupted completes it. */
+/** Moves a file without overwriting. A crash can leave the file under both paths, but never under neither. */
 export async function moveFile(sourcePath: string, destinationPath: string, modifiedAt: number | null): Promise<void> {
   await setModifiedAt(sourcePath, modifiedAt);
   try {
     await publishFile(sourcePath, destinationPath);
   } catch (error) {
-    const isCopyPublished = await isSameFile(getCopyPath(sourcePath, destinationPath), destinationPath);
-    if (getErrnoCode(error) !== 'EXDEV' && !isCopyPublished) throw error;
-    return moveAcrossFileSystems(sourcePath, destinationPath, modifiedAt);
+    if (getErrnoCode(error) !== 'EXDEV') throw error;
+    await publishCopy(sourcePath, destinationPath, modifiedAt);
   }
   await deleteFile(sourcePath);
 }
 
-async function moveAcrossFileSystems(
-  sourcePath: string,
-  destinationPath: string,
-  modifiedAt: number | null,
-): Promise<void> {
-  const copyPath = getCopyPath(sourcePath, destinationPath);
+async function publishCopy(sourcePath: string, destinationPath: string, modifiedAt: number | null): Promise<void> {
+  // The hidden name depends only on `sourcePath`, so that a repeated move deletes the copy of an interrupted one.
+  const copyPath = join(dirname(destinationPath), `.crosslane-${hash('sha256', sourcePath).slice(0, 32)}`);
+  await deleteFile(copyPath);
   try {
-    if (!(await isSameFile(copyPath, destinationPath))) {
-      await deleteFile(copyPath);
-      await copyFile(sourcePath, copyPath, constants.COPYFILE_EXCL);
-      await setModifiedAt(copyPath, modifiedAt);
-      await syncPath(copyPath);
-      await publishFile(copyPath, destinationPath);
-    }
-    await syncPath(dirname(destinationPath));
-    await deleteFile(sourcePath);
+    await copyFile(sourcePath, copyPath, constants.COPYFILE_EXCL);
+    await setModifiedAt(copyPath, modifiedAt);
+    await syncPath(copyPath);
+    await publishFile(copyPath, destinationPath);
   } finally {
     await deleteFile(copyPath);
   }
-}
-
-/** The hidden name depends only on `sourcePath`, so that a repeated move finds the copy of the interrupted one. */
-function getCopyPath(sourcePath: string, destinationPath: string): string {
-  return join(dirname(destinationPath), `.crosslane-${hash('sha256', sourcePath).slice(0, 32)}`);
+  await syncPath(dirname(destinationPath));
 }
 
 /** Makes the file appear at `destinationPath` atomically. `link` is preferred because `rename` overwrites. */
@@ -53,22 +41,13 @@ async function publishFile(sourcePath: string, destinationPath: string): Promise
   try {
     await link(sourcePath, destinationPath);
   } catch (error) {
-    const code = getErrnoCode(error);
-    if (code === 'EEXIST' && (await isSameFile(sourcePath, destinationPath))) return;
-    if (!UNSUPPORTED_LINK_CODES.includes(code)) throw error;
+    if (!UNSUPPORTED_LINK_CODES.includes(getErrnoCode(error))) throw error;
     // Synchronous, so that no other move of this process runs between the check and the rename.
     if (lstatSync(destinationPath, { throwIfNoEntry: false })) {
       throw new FileError('already_exists', `destinationPath ${destinationPath} already exists`);
     }
     renameSync(sourcePath, destinationPath);
   }
-}
-
-async function isSameFile(firstPath: string, secondPath: string): Promise<boolean> {
-  const [first, second] = await Promise.all(
-    [firstPath, secondPath].map((path) => lstat(path, { bigint: true }).catch(ignoreMissingPath)),
-  );
-  return !!first && !!second && first.nlink > 1 && first.dev === second.dev && first.ino === second.ino;
 }
 
 async function setModifiedAt(path: string, modifiedAt: number | null): Promise<void> {
