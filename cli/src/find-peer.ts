@@ -1,7 +1,8 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { aborted } from 'node:util';
 import { EngineError, toDisplayText, type PairingInfo, type Peer } from '@crosslane/core';
 import { CliError } from './cli-error.ts';
-import { printFirstContact } from './output/devices.ts';
+import { printFirstContact, printReplacedPin } from './output/devices.ts';
 import type { Session } from './session.ts';
 import { matchesTarget, parseTarget, selectPeer } from './targets.ts';
 import { waitForValue } from './wait-for-value.ts';
@@ -11,7 +12,12 @@ const NAME_COLLECTION_MS = 1_000;
 const SEARCH_TIMEOUT_MS = 6_000;
 
 /** Resolves a TARGET argument with a started engine, and prints the fingerprint words on first contact. */
-export async function findPeer(session: Session, input: string): Promise<Peer> {
+export function findPeer(session: Session, input: string): Promise<Peer> {
+  const stopped = aborted(session.signal, session).then(() => Promise.reject(session.signal.reason as Error));
+  return Promise.race([stopped, resolveTarget(session, input)]);
+}
+
+async function resolveTarget(session: Session, input: string): Promise<Peer> {
   const { engine, output, signal } = session;
   const target = parseTarget(input, engine.peers.listPeers());
   if (target.type === 'url') return pairPeer(session, target.info);
@@ -50,6 +56,7 @@ export async function findPeerAtAddress({ engine }: Session, host: string, port:
 async function pairPeer({ engine, output }: Session, info: PairingInfo): Promise<Peer> {
   const knownPeer = engine.peers.listPeers().find(({ id }) => id === info.id);
   const peer = await engine.peers.pairPeer(info);
-  if (!knownPeer?.isPinned || knownPeer.fingerprint !== info.fingerprint) printFirstContact(output, peer);
+  if (!knownPeer?.isPinned) printFirstContact(output, peer);
+  else if (knownPeer.fingerprint !== peer.fingerprint) printReplacedPin(output, peer);
   return peer;
 }

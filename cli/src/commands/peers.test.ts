@@ -43,12 +43,25 @@ test('peers --json lists a paired device that is offline', async () => {
   ]);
 });
 
-test('send refuses a paired device that has a new key', async () => {
+async function startPairWithReplacedKey() {
   const { laptop, desktop, laptopListener } = await startTrustedPair();
   await laptopListener.process.stop();
   const { secureStore, database } = await createNodeAdapters({ ...laptop, inboxDirectory: laptop.outputDirectory });
   await Promise.all([secureStore.removeItem(KEY_PAIR_REF), database.close()]);
-  const { port } = await laptop.startReceiver();
+  return { desktop, ...(await laptop.startReceiver()) };
+}
+
+test('a pairing URL replaces the pin of a device that has a new key', async () => {
+  const { desktop, pairingUrl } = await startPairWithReplacedKey();
+
+  const { status, stderr } = await desktop.runCommand(['send', '--to', pairingUrl, '--text', 'hello']);
+
+  expect(status).toBe(0);
+  expect(stderr).toContain('Paired again with Laptop, whose identity changed.');
+});
+
+test('send refuses a paired device that has a new key', async () => {
+  const { desktop, port } = await startPairWithReplacedKey();
 
   const { status, stdout } = await desktop.runCommand(['send', '--to', `127.0.0.1:${port}`, '--text', 'secret']);
 

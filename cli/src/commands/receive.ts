@@ -1,5 +1,5 @@
-import { once } from 'node:events';
 import { access, constants } from 'node:fs/promises';
+import { aborted } from 'node:util';
 import { INBOX_ROOT, PRIVATE_ROOT, toDisplayText } from '@crosslane/core';
 import { CliError, toCliError } from '../cli-error.ts';
 import { answerPrompts } from '../incoming-prompts.ts';
@@ -31,7 +31,7 @@ export async function runReceive(context: CommandContext, options: ReceiveOption
       resumeTransfersThatFit(session).catch((error: unknown) => output.printError(toCliError(error)));
     }, FREE_SPACE_POLL_INTERVAL_MS);
 
-    if (!signal.aborted) await once(signal, 'abort');
+    await aborted(signal, session);
     clearInterval(pollTimer);
     await stopReporter();
     await adapters.keyValueStore.removeItem(LISTENER_PORT_KEY);

@@ -22,7 +22,6 @@ export async function runSend(context: CommandContext, paths: string[], { to, te
     await session.engine.start();
     const peers = await Promise.all(to.map((target) => findPeer(session, target)));
     const peerIds = [...new Set(peers.map(({ id }) => id))];
-    session.signal.throwIfAborted();
     await runTransfers(session, () =>
       text === undefined ? transfers.sendFiles(peerIds, selection) : transfers.sendText(peerIds, text),
     );

@@ -43,3 +43,10 @@ export function printFirstContact(output: Output, peer: Peer): void {
     `First contact with ${toDisplayText(peer.name)}. Its fingerprint words: ${formatWords(peer.fingerprint)}`,
   );
 }
+
+export function printReplacedPin(output: Output, peer: Peer): void {
+  output.printNotice(
+    { event: 'pin_replaced', ...toPeerJson(peer), words: getFingerprintWords(peer.fingerprint) },
+    `Paired again with ${toDisplayText(peer.name)}, whose identity changed. New words: ${formatWords(peer.fingerprint)}`,
+  );
+}
