@@ -3,9 +3,9 @@ import type { FakeAdapters } from './fake-adapters/fake-adapters.ts';
 import type { FakeAdapterState } from './fake-adapters/state.ts';
 import type { FakeEngine, FakeEngineState } from './fake-engine/fake-engine.ts';
 
-export interface Fakes {
+export interface Fakes<NativeUi = unknown> {
   engine: FakeEngine;
-  adapters: FakeAdapters;
+  adapters: FakeAdapters<NativeUi>;
   loadEngine: () => Promise<Engine>;
 }
 

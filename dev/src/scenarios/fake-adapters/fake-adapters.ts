@@ -1,8 +1,7 @@
 import type { GalleryWriter, KeyValueStore } from '@crosslane/core';
-import type { AppAdapters } from '@crosslane/mobile/src/platform/app-adapters.ts';
-import type { ScannerViewProps } from '@crosslane/mobile/src/platform/native-ui.ts';
+import type { ServiceAdapters } from '@crosslane/mobile/src/platform/service-adapters.ts';
 import type { IncomingShare } from '@crosslane/mobile/src/platform/system.ts';
-import { createElement, useEffect, type ReactElement } from 'react';
+import { createElement, useEffect, type ComponentType, type ReactElement } from 'react';
 import { portableCrypto } from '../../forwarding/portable-crypto.ts';
 import { SAMPLE_VIDEOS } from '../../sample-media/manifest.ts';
 import type { FakeEnvironment } from '../create-fakes.ts';
@@ -12,7 +11,15 @@ import { createFakeFileSystem } from './fake-file-system.ts';
 import { createFakeMediaLibrary } from './fake-media-library.ts';
 import { createDefaultAdapterState, type FakeAdapterState } from './state.ts';
 
-export interface FakeAdapters extends AppAdapters {
+export interface FakeScannerProps {
+  onScan: (text: string) => void;
+}
+
+/** Assignable to the app's `AppAdapters`. */
+export interface FakeAdapters<NativeUi> extends ServiceAdapters {
+  nativeUi: NativeUi;
+  qrScanner: { requestCameraAccess(): Promise<boolean>; ScannerView: ComponentType<FakeScannerProps> };
+  videoThumbnails: { createThumbnail(uri: string): Promise<{ uri: string }> };
   state: FakeAdapterState;
   emitShare: (share: IncomingShare) => void;
   emitUrl: (url: string) => void;
@@ -25,7 +32,7 @@ interface Channel<Value> {
 }
 
 /** Lists every archive as empty. A scenario that opens one replaces it in `prepare`. */
-const EMPTY_ARCHIVES: AppAdapters['archives'] = {
+const EMPTY_ARCHIVES: ServiceAdapters['archives'] = {
   reader: {
     listEntries: async () => [],
     extractEntries: () => Promise.reject(new Error('an empty archive has no entry to extract')),
@@ -33,17 +40,17 @@ const EMPTY_ARCHIVES: AppAdapters['archives'] = {
   PageHostView: () => null,
 };
 
-export function createFakeAdapters(
+export function createFakeAdapters<NativeUi>(
   initialState: Partial<FakeAdapterState>,
-  environment: FakeEnvironment,
-): FakeAdapters {
+  environment: FakeEnvironment<NativeUi>,
+): FakeAdapters<NativeUi> {
   const { platform, nativeUi, getSampleMediaUri } = environment;
   const state = { ...createDefaultAdapterState(), ...initialState };
   const shares = createChannel<IncomingShare>();
   const urls = createChannel<string>();
   const scans = createChannel<string>();
 
-  function ScannerView(props: ScannerViewProps): ReactElement {
+  function ScannerView(props: FakeScannerProps): ReactElement {
     useEffect(() => scans.subscribe(props.onScan), [props.onScan]);
     return createElement(environment.ScannerView, props);
   }

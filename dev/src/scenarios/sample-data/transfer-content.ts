@@ -12,7 +12,7 @@ export type SampleFile = Pick<InboxEntry, 'name'> &
   Partial<Pick<TransferItem, 'error'>>;
 
 export const SAMPLE_TRANSFER_ID = createSampleId(4);
-export const SAMPLE_TEXT = 'The ferry leaves at 8:15 from pier 4. Tickets: https://ferries.example.com/booking/48213';
+export const SAMPLE_TEXT = 'The ferry leaves at 8:15 from pier 4. Tickets: https://ferries.example.com/b/48213';
 
 function createLivePhoto(stem: string, size: number): SampleFile[] {
   return ['HEIC', 'MOV'].map((extension) => ({

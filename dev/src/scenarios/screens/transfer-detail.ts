@@ -185,7 +185,7 @@ export const transferDetailScenarios: Scenario[] = [
       ];
       return { ...state, transfers: [...otherTransfers, ...state.transfers] };
     },
-    steps: [{ press: 'Transfers' }, { press: 'Studio MacBook, Sending' }, { run: replayProgress }],
+    steps: [{ press: 'Transfers' }, { press: 'Studio MacBook, 62%' }, { run: replayProgress }],
     expectedText: '2 of 5 sent',
   },
 ];

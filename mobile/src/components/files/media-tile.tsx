@@ -1,6 +1,8 @@
 import type { MediaType } from '@crosslane/core/motion-photo';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { formatClockDuration } from '../../format/durations.ts';
 import { createStyles } from '../../theme/index.ts';
 import { MediaBadges } from '../media/media-badges.tsx';
 import { MediaThumbnail } from '../media/media-thumbnail.tsx';
@@ -38,16 +40,19 @@ export function MediaTile({
   isSelected,
   ...touchableProps
 }: MediaTileProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Touchable
       testID="media-tile"
       role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-label={label}
+      aria-label={[label, isLive && t('media.live'), durationMs !== null && formatClockDuration(durationMs)]
+        .filter(Boolean)
+        .join(', ')}
       aria-checked={isSelected}
       {...touchableProps}
     >
-      <MediaThumbnail uri={uri} type={type} style={StyleSheet.absoluteFill} />
+      <MediaThumbnail uri={uri} type={type} style={styles.thumbnail} />
       <MediaBadges isLive={isLive} durationMs={durationMs} />
       {isSelected !== undefined && (
         <CheckboxMark value={isSelected} isOnMedia style={[styles.checkbox, !isSelected && styles.unchecked]} />
@@ -57,6 +62,7 @@ export function MediaTile({
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
+  thumbnail: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   checkbox: { position: 'absolute', top: spacing.inline, right: spacing.inline },
   unchecked: { backgroundColor: colors.mediaBackground + UNCHECKED_FILL_ALPHA },
 }));

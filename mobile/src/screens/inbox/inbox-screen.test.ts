@@ -43,7 +43,7 @@ test('shows a Live Photo as one item', async () => {
 test('browses nested directories', async () => {
   await openFiles(PROJECT_FILES, { press: 'Cabin plans' }, { press: 'Drawings' });
 
-  expect(await findText('Roof.dwg')).toBeOnTheScreen();
+  expect(await findText('Ground floor.pdf')).toBeOnTheScreen();
 });
 
 test.each([
@@ -108,10 +108,10 @@ test('offers to remove an entry whose file is missing', async () => {
 });
 
 test('explains that no app opens a file', async () => {
-  const { adapters } = await openFiles([{ name: 'Roof.dwg' }]);
+  const { adapters } = await openFiles([{ name: 'Budget.xlsx' }]);
   jest.spyOn(adapters.sharing, 'openFile').mockResolvedValue(false);
 
-  await pressControl('Roof.dwg');
+  await pressControl('Budget.xlsx');
 
   expect(await findText('No app can open this file')).toBeOnTheScreen();
 });

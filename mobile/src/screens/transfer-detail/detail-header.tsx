@@ -24,7 +24,7 @@ export function DetailHeader({ snapshot }: { snapshot: Transfer }): ReactElement
         <DevicePair transfer={snapshot} />
         <LiveSummary snapshot={snapshot} />
         {isTextVisible && <TextCard text={text} />}
-        {direction === 'in' && state === 'completed' && text === null && <GalleryAccessBanner />}
+        {direction === 'in' && snapshot.doneFileCount > 0 && <GalleryAccessBanner />}
       </View>
     </>
   );

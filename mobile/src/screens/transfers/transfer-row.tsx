@@ -43,10 +43,13 @@ export function TransferRow({ transfer, isInBatch, hasSeparator, isSwiped, onRem
   const content = hasProgress ? null : describeContent(t, transfer);
   const detail = isActive ? describeRate(t, transfer) : (retryLabel ?? content);
 
+  // The label holds the visible words in their order, so that voice control matches it.
+  const statusParts = isActive ? [detail, status.label] : [status.label, detail];
+
   return (
     <Touchable
       testID="transfer-row"
-      aria-label={[title, status.label, detail, figure].filter(Boolean).join(', ')}
+      aria-label={[title, figure, ...statusParts].filter(Boolean).join(', ')}
       accessibilityActions={onRemove && [{ name: 'remove', label: t('transfers.remove.action') }]}
       onAccessibilityAction={onRemove}
       disabled={isSwiped}
