@@ -7,6 +7,12 @@ import { collectPageErrors, launchChromium } from './support/chromium.ts';
 import { runScenario } from './support/run-scenario.ts';
 import { PHONE_PAGE_OPTIONS } from './support/test-page.ts';
 
+const AXE_OPTIONS: axe.RunOptions = {
+  resultTypes: ['violations'],
+  // This rule is about Safari's keyboard focus. A phone's scroll views need no focusable content.
+  rules: { 'scrollable-region-focusable': { enabled: false } },
+};
+
 const scenariosByName = new Map(scenarios.map((scenario) => [getScenarioName(scenario), scenario]));
 let page: Page;
 let pageErrors: string[];
@@ -26,9 +32,7 @@ function showScenario(scenarioName: string) {
 }
 
 async function listSeriousViolations() {
-  const violations = await page.evaluate<axe.Result[]>(
-    "axe.run({ resultTypes: ['violations'] }).then(({ violations }) => violations)",
-  );
+  const violations = await page.evaluate(async (options) => (await window.axe.run(options)).violations, AXE_OPTIONS);
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));

@@ -4,6 +4,7 @@ import express from 'express';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { basename } from 'node:path';
 import { WebSocketServer } from 'ws';
 import { createRpcConnection } from '../forwarding/rpc.ts';
 import { createResourceScope, type ResourceScope } from './resource-scope.ts';
@@ -28,8 +29,9 @@ export async function startHostServer({ createApi, getFilePath }: HostServerOpti
   const app = express().get(`${basePath}/file`, cors({ origin: LOOPBACK_ORIGIN }), (request, response) => {
     const { root, path } = request.query;
     if (typeof root !== 'string' || typeof path !== 'string') return void response.sendStatus(400);
+    const filePath = getFilePath({ root, path });
     // As an attachment, a received HTML file cannot run in a page whose URL holds the token.
-    response.download(getFilePath({ root, path }), { dotfiles: 'allow' }, () => {
+    response.download(filePath, basename(filePath), { dotfiles: 'allow' }, () => {
       if (!response.headersSent) response.sendStatus(404);
     });
   });

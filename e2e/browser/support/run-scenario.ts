@@ -34,17 +34,28 @@ function runStep(page: Page, step: ScenarioStep, stepIndex: number): Promise<voi
   return page.evaluate((index) => scenarioControls.runStep(index), stepIndex);
 }
 
+async function waitUntilSettled(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    for (const image of document.images) image.loading = 'eager';
+    const finiteAnimations = document
+      .getAnimations()
+      .filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
+    await Promise.allSettled([
+      document.fonts.ready,
+      ...Array.from(document.images, (image) => image.decode()),
+      ...finiteAnimations.map((animation) => animation.finished),
+    ]);
+  });
+  await waitForRender(page);
+}
+
 /**
- * Shows the scenario, performs its steps, and waits for its expected text, fonts and images. Every call with one
- * `page` must pass the same `options`.
+ * Shows the scenario, performs its steps, and waits for its expected text, fonts, images and animations. Every call
+ * with one `page` must pass the same `options`.
  */
 export async function runScenario(page: Page, scenario: Scenario, options: ScenarioOptions): Promise<void> {
   await showScenario(page, getScenarioName(scenario), options);
   for (const [stepIndex, step] of scenario.steps.entries()) await runStep(page, step, stepIndex);
   await waitForText(page, scenario.expectedText);
-  await page.evaluate(async () => {
-    for (const image of document.images) image.loading = 'eager';
-    await Promise.allSettled([document.fonts.ready, ...Array.from(document.images, (image) => image.decode())]);
-  });
-  await waitForRender(page);
+  await waitUntilSettled(page);
 }

@@ -7,7 +7,8 @@
   background: light-dark(#e3e4ea, #2b2c32);
   color: light-dark(#15161a, #f1f1f5);
   font:
-    14px/20px system-ui,
+    13px/20px Inter_400Regular,
+    system-ui,
     sans-serif;
 }
 
@@ -33,9 +34,14 @@
 }
 
 .controls {
-  width: 380px;
+  width: 420px;
   max-height: calc(100% - 24px);
   overflow-y: auto;
+}
+
+.controls :is(h1, h2, b) {
+  font-family: Inter_600SemiBold, system-ui, sans-serif;
+  font-weight: normal;
 }
 
 .controls h1 {
@@ -69,11 +75,11 @@
   display: flex;
   flex-wrap: wrap;
   gap: 6px;
-  margin-top: 10px;
+  margin-top: 8px;
 }
 
 :is(.controls, .notice) button {
-  padding: 6px 12px;
+  padding: 5px 12px;
   border: 0;
   border-radius: 16px;
   background: light-dark(#f2f2f7, #3a3a3c);

@@ -65,15 +65,17 @@ textarea {
 .system-bars {
   position: fixed;
   inset: 0;
+  color: var(--system-text);
+  fill: currentColor;
   pointer-events: none;
 }
 
-/* Draws black over light content and white over dark content. */
-.status-time,
-.status-icons,
-.home-indicator {
+.system-bars > * {
   position: absolute;
-  backdrop-filter: grayscale(1) brightness(1.3) blur(8px) contrast(100) invert(1);
+}
+
+.system-bars[data-on-black='true'] {
+  color: #fff;
 }
 
 .status-time,
@@ -85,16 +87,11 @@ textarea {
 
 .status-time {
   left: calc(var(--inset-top) - 6px);
-  clip-path: url(#status-time);
+  font: 16px var(--system-font-strong);
 }
 
 .status-icons {
   right: calc(var(--inset-top) / 2 + 2px);
-  clip-path: url(#status-icons);
-}
-
-#status-time text {
-  font: 16px var(--system-font-strong);
 }
 
 .camera-cutout {
@@ -115,13 +112,11 @@ textarea {
   height: 5px;
   translate: -50%;
   border-radius: 3px;
+  background: currentColor;
 }
 
 [data-platform='android'] .status-time {
   left: 26px;
-}
-
-[data-platform='android'] #status-time text {
   font-size: 14px;
 }
 

@@ -22,10 +22,6 @@ div:has(+ input[role='switch']:checked) {
   left: 22px !important;
 }
 
-[data-platform='ios'] div:has(+ div + input[role='switch']:not(:checked)) {
-  background: light-dark(#7878802e, #78788052) !important;
-}
-
 [data-platform='android'] div:has(+ input[role='switch']:checked) {
   background: light-dark(#fff, #002878) !important;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import type { PreviewPlatform } from '../preview-options.ts';
 
 /** Signal, Wi-Fi and battery glyphs in a 76 x 20 box. */
@@ -12,20 +12,30 @@ const STATUS_ICON_PATHS: Record<PreviewPlatform, string[]> = {
   android: ['M17 7a14 14 0 0 1 18 0l-9 11z', 'M41 17 55 3v14z', 'M66 3h4v1.5h2.5V17h-9V4.5H66z'],
 };
 
+/** The stack navigator changes the `inert` attribute of a scene on each push and pop. */
+function subscribeToNavigation(listener: () => void): () => void {
+  const observer = new MutationObserver(listener);
+  observer.observe(document.body, { subtree: true, attributeFilter: ['inert'] });
+  return () => observer.disconnect();
+}
+
+/** The Media Viewer is black in the light colour scheme too. */
+function isBackgroundBlack(): boolean {
+  const colors = document.elementsFromPoint(0, 0).map((element) => getComputedStyle(element).backgroundColor);
+  return colors.find((color) => !color.startsWith('rgba')) === 'rgb(0, 0, 0)';
+}
+
 /** Draws the status bar, camera cutout and home indicator over the app. */
 export function SystemBars({ platform }: { platform: PreviewPlatform }): ReactElement {
+  const isOnBlack = useSyncExternalStore(subscribeToNavigation, isBackgroundBlack);
   return (
-    <div className="system-bars" aria-hidden>
-      <svg width={0} height={0}>
-        <clipPath id="status-time">
-          <text y={16}>9:41</text>
-        </clipPath>
-        <clipPath id="status-icons">
-          <path d={STATUS_ICON_PATHS[platform].join('')} />
-        </clipPath>
+    <div data-on-black={isOnBlack} className="system-bars" aria-hidden>
+      <svg className="status-time">
+        <text y={16}>9:41</text>
       </svg>
-      <div className="status-time" />
-      <div className="status-icons" />
+      <svg className="status-icons">
+        <path d={STATUS_ICON_PATHS[platform].join('')} />
+      </svg>
       <div className="camera-cutout" />
       <div className="home-indicator" />
     </div>

@@ -13,12 +13,12 @@ import type {
   NativeStackNavigationOptions,
   NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { isOpaque, StackScene } from './stack-scene.tsx';
 import './stack.css';
 
 function StackNavigator(props: NativeStackNavigatorProps): ReactNode {
-  const { state, descriptors, render } = useNavigationBuilder<
+  const { state, descriptors, navigation, render } = useNavigationBuilder<
     StackNavigationState<ParamListBase>,
     StackRouterOptions,
     StackActionHelpers<ParamListBase>,
@@ -27,6 +27,11 @@ function StackNavigator(props: NativeStackNavigatorProps): ReactNode {
   >(StackRouter, props);
   const scenes = state.routes.flatMap((route) => descriptors[route.key] ?? []);
   const topOpaqueIndex = scenes.findLastIndex((scene) => isOpaque(scene.options));
+  const topRouteKey = state.routes[state.index]?.key;
+
+  useEffect(() => {
+    navigation.emit({ type: 'transitionEnd', target: topRouteKey, data: { closing: false } });
+  }, [navigation, topRouteKey]);
 
   return render(
     <div className="stack">

@@ -3,6 +3,7 @@ import { scenarios } from '@crosslane/dev/scenarios/index.ts';
 import { getScenarioName } from '@crosslane/dev/scenarios/scenario-controls.ts';
 import type { Fakes, ScenarioStep } from '@crosslane/dev/scenarios/scenario.ts';
 import { App } from '@crosslane/mobile/src/app.tsx';
+import type { NativeUi } from '@crosslane/mobile/src/platform/native-ui.ts';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { flushSync } from 'react-dom';
 import { toast } from 'sonner-native';
@@ -20,7 +21,7 @@ interface ScenarioPageProps {
 interface ScenarioRun {
   id: string;
   steps: ScenarioStep[];
-  fakes: Fakes;
+  fakes: Fakes<NativeUi>;
 }
 
 function createRun(scenarioName: string, platform: PreviewPlatform): ScenarioRun {
