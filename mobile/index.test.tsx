@@ -1,6 +1,6 @@
 import './src/adapters/testing/native-mocks.ts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { NativeModules } from 'react-native';
 import { TlsSocket } from './modules/tls-socket/index.ts';
@@ -54,7 +54,7 @@ test('shows Welcome without touching the network', () => {
 });
 
 test('shows Nearby after Welcome and announces the device', async () => {
-  await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
 
   expect(await screen.findByText('Looking for devices…', {}, RENDER_TIMEOUT)).toBeOnTheScreen();
   await waitFor(() => expect(NativeModules.RNZeroconf.registerService).toHaveBeenCalled(), RENDER_TIMEOUT);
