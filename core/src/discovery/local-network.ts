@@ -85,7 +85,8 @@ export class LocalNetwork {
 
   private async restartServices(): Promise<void> {
     this.state = await this.context.adapters.network.getNetworkState();
-    await this.restartListener();
+    // A device that cannot listen can still send, and the next network change binds again.
+    await this.restartListener().catch(this.context.onError);
     await this.restartDiscovery();
     this.options.onRestart();
   }
