@@ -8,13 +8,13 @@ import {
 } from '../../sample-media/manifest.ts';
 import { LONG_NAME_PEER } from '../sample-data/devices.ts';
 import { createEntry, createGroup } from '../sample-data/inbox.ts';
-import type { Scenario, ScenarioSetup, ScenarioStep } from '../scenario.ts';
+import type { Fakes, Scenario, ScenarioSetup, ScenarioStep } from '../scenario.ts';
 
 export const MOTION_PHOTO_NAME = SAMPLE_MOTION_PHOTO.name;
 export const PHOTO_NAME = 'Golden dunes.jpg';
 export const VIDEO_NAME = SAMPLE_VIDEOS[0].name;
 export const LIVE_PHOTO_NAME = SAMPLE_LIVE_PHOTO.still.name;
-const RAW_PHOTO_NAME = 'Studio portrait.tiff';
+const UNPLAYABLE_VIDEO_NAME = 'Drone flight.mkv';
 const LONG_NAME = 'Sunset from the north pier on the last evening of the coast trip 7.jpg';
 
 function createLivePhotoEntries({ fileName, posterFileName }: SampleVideo): InboxEntry[] {
@@ -31,8 +31,8 @@ function createViewerEntries(): InboxEntry[] {
     createEntry({ name: PHOTO_NAME }),
     createEntry({ name: VIDEO_NAME, durationMs: SAMPLE_VIDEOS[0].durationMs }),
     ...createLivePhotoEntries(SAMPLE_LIVE_PHOTO.video),
-    // No image decoder accepts a video.
-    createEntry({ name: RAW_PHOTO_NAME, uri: SAMPLE_VIDEOS[1].fileName }),
+    // No video player accepts a photo.
+    createEntry({ name: UNPLAYABLE_VIDEO_NAME, uri: SAMPLE_VIDEOS[1].posterFileName }),
   ];
 }
 
@@ -61,6 +61,10 @@ function createScenario(
   return { screen: 'media-viewer', state, expectedText, ...VIEWER_SETUP, ...overrides, steps };
 }
 
+function failVideoThumbnails({ adapters }: Fakes): void {
+  adapters.videoThumbnails.createThumbnail = () => Promise.reject(new Error('the video cannot be decoded'));
+}
+
 const SAVE_STEPS: ScenarioStep[] = [{ press: 'Save to gallery' }];
 
 export const mediaViewerScenarios: Scenario[] = [
@@ -73,7 +77,7 @@ export const mediaViewerScenarios: Scenario[] = [
   createScenario('photo', MOTION_PHOTO_NAME, PHOTO_NAME, { steps: [{ press: `Show ${PHOTO_NAME}` }] }),
   createScenario('zoomed', LIVE_PHOTO_NAME, LIVE_PHOTO_NAME, { steps: [{ press: 'Zoom in' }] }),
   createScenario('video', VIDEO_NAME, '0:06', { isMain: true }),
-  createScenario('saved', MOTION_PHOTO_NAME, 'Saved to gallery', { steps: SAVE_STEPS }),
+  createScenario('saved', MOTION_PHOTO_NAME, 'Saved', { steps: SAVE_STEPS }),
   createScenario('saved-as-two-files', LIVE_PHOTO_NAME, 'Saved as two files', {
     prepare: ({ adapters }) => {
       adapters.gallery = { ...adapters.gallery, motionFormat: null };
@@ -85,11 +89,12 @@ export const mediaViewerScenarios: Scenario[] = [
     steps: SAVE_STEPS,
   }),
   createScenario('delete-confirmation', PHOTO_NAME, `Delete “${PHOTO_NAME}”?`, { steps: [{ press: 'Delete' }] }),
-  createScenario('cannot-preview', RAW_PHOTO_NAME, 'Can’t preview this file'),
-  createScenario('file-missing', RAW_PHOTO_NAME, 'File missing', {
-    adapters: () => ({ missingPaths: [RAW_PHOTO_NAME] }),
+  createScenario('cannot-preview', UNPLAYABLE_VIDEO_NAME, 'Can’t preview this file', { prepare: failVideoThumbnails }),
+  createScenario('file-missing', UNPLAYABLE_VIDEO_NAME, 'File missing', {
+    prepare: failVideoThumbnails,
+    adapters: () => ({ missingPaths: [UNPLAYABLE_VIDEO_NAME] }),
   }),
-  createScenario('many-photos', LONG_NAME, 'Save to gallery', {
+  createScenario('many-photos', LONG_NAME, 'Sunset from', {
     engine: () => ({
       groups: [createGroup({ sender: LONG_NAME_PEER })],
       entries: Array.from({ length: 10_000 }, (_, index) =>

@@ -67,6 +67,14 @@ describe('paging', () => {
   });
 });
 
+test('explains a photo that cannot be decoded', async () => {
+  await openViewer(PHOTO_NAME);
+
+  await fireEvent(screen.getByTestId('viewer-photo'), 'error', { nativeEvent: { error: 'unsupported format' } });
+
+  expect(await findText('Can’t preview this file')).toBeOnTheScreen();
+});
+
 describe('a moving photo', () => {
   test('plays its paired video with a haptic', async () => {
     const { adapters } = await openViewer(LIVE_PHOTO_NAME);

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'expo';
 import type { VideoPlayerEvents } from 'expo-video';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 /** Stands in for the native player in Jest. Its time advances only by seeking. */
@@ -37,6 +37,9 @@ export function useVideoPlayer(uri: string, configurePlayer?: (player: FakeVideo
     configurePlayer?.(newPlayer);
     return newPlayer;
   });
+  useEffect(() => {
+    player.emit('statusChange', { status: /\.(mp4|mov)$/.test(uri) ? 'readyToPlay' : 'error' });
+  }, [player, uri]);
   return player;
 }
 
