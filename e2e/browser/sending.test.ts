@@ -5,7 +5,14 @@ import { expect, test } from 'vitest';
 import { openPicker, sendFile, trustPeer } from './support/app-actions.ts';
 import { openApp } from './support/test-app.ts';
 import { hashFile, hashFiles, listFiles, writeRandomFile } from './support/test-files.ts';
-import { findControl, holdControl, pressControls, waitForText } from './support/user-actions.ts';
+import {
+  choosePath,
+  findControl,
+  holdControl,
+  pressControl,
+  pressControls,
+  waitForText,
+} from './support/user-actions.ts';
 
 test('a file chosen in the Picker arrives on the disk of the peer with the same hash', async () => {
   const app = await openApp();
@@ -68,6 +75,26 @@ test('a drag across the photo grid selects the range', async () => {
   await page.mouse.up();
 
   await waitForText(page, '3 selected');
+});
+
+test('the Files tile of the device sheet opens the file chooser at once', async () => {
+  const { page, peer } = await openApp();
+  await pressControl(page, peer.name);
+
+  await choosePath(page, 'Files, Any type', writeRandomFile('notes.pdf'));
+
+  await waitForText(page, 'notes.pdf');
+});
+
+test('Recent lists a photo that was sent before', async () => {
+  const { page, peer } = await openApp();
+  await openPicker(page, peer.name);
+  await pressControls(page, 'Pine ridge.jpg', 'Send');
+  await waitForText(page, '1 file verified');
+
+  await pressControls(page, 'Back', peer.name, 'Photos, From gallery', 'Recent');
+
+  await findControl(page, 'Pine ridge.jpg, Sent');
 });
 
 test('files shared from another app go to the chosen device', async () => {

@@ -10,7 +10,7 @@ export async function decodeQrCode(element: Locator): Promise<string> {
   return code.data;
 }
 
-/** Waits for the scanner stand-in and shows it the PNG `image`. */
+/** Waits for the scanner stand-in and posts the PNG `image` to the channel that it listens on. */
 export async function showImageToCamera(page: Page, image: Uint8Array): Promise<void> {
   await page.getByTestId('camera').waitFor();
   await page.evaluate(

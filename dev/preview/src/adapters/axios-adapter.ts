@@ -7,7 +7,7 @@ export function createAxiosAdapter({ sendHttpRequest }: DeviceSession): AxiosAda
     const { url = '', method = 'get', headers } = config;
     const { status, body } = await sendHttpRequest(url, {
       method: method.toUpperCase(),
-      headers: headers.toJSON(true) as Record<string, string>,
+      headers: headers.toJSON(true),
       body: config.data as string | undefined,
     });
     return { config, status, statusText: '', headers: {}, data: body };

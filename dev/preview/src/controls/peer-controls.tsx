@@ -53,7 +53,7 @@ export function PeerControls({ controls, peer, onAction }: PeerControlsProps): R
         <button onClick={() => onAction(controls.setPeerOnline(name, !isOnline))}>
           {isOnline ? 'Go offline' : 'Go online'}
         </button>
-        <button onClick={() => onAction(controls.reinstallPeer(name))}>Reinstall</button>
+        {!isRemote && <button onClick={() => onAction(controls.reinstallPeer(name))}>Reinstall</button>}
         <button disabled={!isOnline} onClick={() => onAction(showCodeToCamera())}>
           Show QR to camera
         </button>
