@@ -19,7 +19,7 @@ export const textScenarios: Scenario[] = [
     engine: () => ({ peers: [{ ...MACBOOK, isPinned: false }] }),
     expectedText: 'First time sending to',
   },
-  { screen, state: 'typed', isMain: true, ...composeText(SAMPLE_TEXT), expectedText: 'Text or link' },
+  { screen, state: 'typed', isMain: true, ...composeText(SAMPLE_TEXT), expectedText: 'Paste' },
   { screen, state: 'too-long', ...composeText(`${SAMPLE_TEXT}\n`.repeat(900)), expectedText: 'over the 64 KB limit' },
   {
     screen,
