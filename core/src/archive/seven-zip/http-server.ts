@@ -1,4 +1,4 @@
-import { Buffer } from 'buffer/index.js';
+import { Buffer } from 'buffer';
 import { HTTPParser } from 'http-parser-js';
 import type { ByteStream, SocketAdapter } from '../../adapters/sockets.ts';
 

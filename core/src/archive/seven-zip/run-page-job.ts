@@ -37,6 +37,7 @@ export async function runPageJob(
   let endJob!: (outcome: PageResult | { error: unknown }) => void;
   const jobEnd = new Promise<Parameters<typeof endJob>[0]>((resolve) => (endJob = resolve));
   let missedHeartbeats = 0;
+  let pendingOutput = Promise.resolve();
 
   const resources: PageResources = {
     job: { format: source.format, volumes: await describeVolumes(fileSystem, source), password, entryIndexes },
@@ -46,7 +47,13 @@ export async function runPageJob(
       if (!volume) throw new RangeError(`volumeIndex ${volumeIndex} is outside [0, ${source.volumes.length})`);
       return withFileReader(fileSystem, volume.location, (file) => file.read(offset, length));
     },
-    onOutput,
+    // The page decodes its next block while this one is written.
+    onOutput(frames) {
+      const previousOutput = pendingOutput;
+      pendingOutput = previousOutput.then(() => onOutput(frames));
+      pendingOutput.catch((error: unknown) => endJob({ error }));
+      return previousOutput;
+    },
     onResult: endJob,
   };
   const server = await startHttpServer(sockets, crypto.createUuid(), (request) => {
@@ -71,11 +78,13 @@ export async function runPageJob(
     await closePage();
     if ('error' in outcome) throw outcome.error;
     if ('errorCode' in outcome) throw new ArchiveError(outcome.errorCode, outcome.message);
+    await pendingOutput;
     return outcome.entries;
   } finally {
     clearInterval(watchdogTimer);
     signal.removeEventListener('abort', cancelJob);
     await server.close();
+    await Promise.allSettled([pendingOutput]);
   }
 }
 

@@ -1,3 +1,4 @@
+import { mapConcurrently } from '../../concurrency/batches.ts';
 import { isCompressedTar } from '../archive-format.ts';
 import type { ArchiveReader } from '../archive-reader.ts';
 import { readCompressedTar } from './compressed-tar.ts';
@@ -27,7 +28,7 @@ export function createSevenZipReader(adapters: SevenZipAdapters): ArchiveReader 
           ...options,
           entryIndexes: options.entries.map((entry) => entry.index),
           async onOutput(frames) {
-            for (const { entryIndex, bytes } of frames) await staging.appendBytes(entryIndex, bytes);
+            await mapConcurrently(frames, ({ entryIndex, bytes }) => staging.appendBytes(entryIndex, bytes));
           },
         });
       }

@@ -20,6 +20,7 @@ export class StagingWriter {
     return this.files.has(entryIndex);
   }
 
+  /** Calls may overlap: each reserves its range before it writes. */
   async appendBytes(entryIndex: number, bytes: Uint8Array): Promise<void> {
     assertNotCanceled(this.options.signal);
     const file = this.files.get(entryIndex);

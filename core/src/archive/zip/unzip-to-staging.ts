@@ -1,4 +1,5 @@
 import { FileError, type FileLocation } from '../../adapters/file-system.ts';
+import { mapConcurrently } from '../../concurrency/batches.ts';
 import { joinPath } from '../../storage/file-names.ts';
 import { ArchiveError, assertNotCanceled } from '../archive-error.ts';
 import type { ArchiveEntry, ExtractOptions, StagedFileLocator } from '../archive-reader.ts';
@@ -71,11 +72,11 @@ export async function unzipToStaging(
   const [result] = await unzipEnd;
   if (result.status === 'rejected') throw await explainFailure(result.reason);
   // A file can have grown after a poll saw it at its declared size.
-  for (const entry of entries) {
+  await mapConcurrently(entries, async (entry) => {
     const size = await getStagedSize(entry);
-    if (size !== entry.size)
-      throw new ArchiveError('corrupt', `entryIndex ${entry.index} has ${size} of ${entry.size} bytes`);
-  }
+    if (size === entry.size) return;
+    throw new ArchiveError('corrupt', `entryIndex ${entry.index} has ${size} of ${entry.size} bytes`);
+  });
   return locateStagedFile;
 }
 

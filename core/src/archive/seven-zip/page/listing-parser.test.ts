@@ -32,6 +32,14 @@ test('ignores entries that an archive comment imitates', () => {
   expect(parseEntries(['Path = comment', '----------', 'Path = a'])).toMatchObject([{ index: 0, path: 'a' }]);
 });
 
+test('collects an error property as a message, but not a path', () => {
+  const parser = new ListingParser();
+
+  for (const line of ['ERROR = Missing volume : a.z02', '----------', 'Path = Wrong password']) parser.parseLine(line);
+
+  expect(parser.messages).toEqual(['ERROR = Missing volume : a.z02']);
+});
+
 test('stops at the 10,001st entry', () => {
   expect(() => parseEntries(new Array(10_001).fill('Path = a'))).toThrow(
     expect.objectContaining({ code: 'too_many_entries' }),

@@ -11,7 +11,7 @@ const UNIX_FILE_TYPE = /(\S)[-rwxsStT]{9}/;
 
 /** Parses the output of `7z l -slt -slmu`: archive properties, a separator, then one block of properties per entry. */
 export class ListingParser {
-  /** The lines that are not properties. */
+  /** The lines that are errors or are not properties. */
   readonly messages: string[] = [];
   private blocks: Properties[] | null = null;
 
@@ -20,7 +20,7 @@ export class ListingParser {
     if (line === ENTRIES_SEPARATOR) {
       // An archive comment can imitate the separator and entries, but it precedes the real separator.
       this.blocks = [];
-    } else if (key === undefined) {
+    } else if (key === undefined || key === 'ERROR') {
       if (line !== '') this.messages.push(line);
     } else if (this.blocks) {
       if (key === 'Path') assertEntryCount(this.blocks.push(new Map()));
