@@ -33,13 +33,6 @@ export function TabBarItem({ label, icon, isSelected, badgeCount, onPress }: Tab
     >
       <View style={[styles.indicator, isSelected && isAndroid && styles.selected]}>
         <Icon name={icon} size={24} color={color} />
-        {badgeCount > 0 && (
-          <View style={styles.badge}>
-            <Text variant="badge" color="onAccent" allowFontScaling={false}>
-              {badgeCount}
-            </Text>
-          </View>
-        )}
       </View>
       <Text
         variant={isAndroid ? 'captionMedium' : 'badge'}
@@ -49,6 +42,13 @@ export function TabBarItem({ label, icon, isSelected, badgeCount, onPress }: Tab
       >
         {label}
       </Text>
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <Text variant="badge" color="onAccent" allowFontScaling={false}>
+            {badgeCount}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -73,8 +73,9 @@ const useStyles = createStyles(({ colors, isAndroid, radii, sizes, spacing }) =>
   selected: { backgroundColor: colors.accentContainer },
   badge: {
     position: 'absolute',
-    top: isAndroid ? 0 : -spacing.xxs,
-    left: '62%',
+    top: isAndroid ? spacing.inline : spacing.xs,
+    left: '50%',
+    marginLeft: spacing.sm,
     minWidth: BADGE_SIZE,
     height: BADGE_SIZE,
     alignItems: 'center',

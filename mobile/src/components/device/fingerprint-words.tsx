@@ -19,21 +19,20 @@ interface FingerprintWordsProps {
 export function FingerprintWords({ fingerprint, color, style }: FingerprintWordsProps): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const columnCount = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? 3 : 2;
+  const columnWidth = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? '33%' : '49%';
   const words = getFingerprintWords(fingerprint);
-  const columns = Array.from({ length: columnCount }, (_, columnIndex) =>
-    words.filter((_word, wordIndex) => wordIndex % columnCount === columnIndex),
-  );
   return (
-    <View accessible role="img" aria-label={words.join(' ')} style={[styles.columns, style]}>
-      {columns.map((columnWords, columnIndex) => (
-        <View key={columnIndex} style={styles.column}>
-          {columnWords.map((word, rowIndex) => (
-            <Text key={rowIndex} variant="fingerprint" color={color} maxFontSizeMultiplier={MAX_WORD_FONT_SCALE}>
-              {word}
-            </Text>
-          ))}
-        </View>
+    <View accessible role="img" aria-label={words.join(' ')} style={[styles.words, style]}>
+      {words.map((word, index) => (
+        <Text
+          key={index}
+          variant="fingerprint"
+          color={color}
+          maxFontSizeMultiplier={MAX_WORD_FONT_SCALE}
+          style={{ minWidth: columnWidth }}
+        >
+          {word}
+        </Text>
       ))}
     </View>
   );
@@ -68,7 +67,6 @@ export function FingerprintGroup({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  columns: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
-  column: { flexShrink: 1, minWidth: '22%', gap: spacing.xs },
-  groupContent: { justifyContent: 'space-evenly', paddingVertical: spacing.md + spacing.xxs },
+  words: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  groupContent: { paddingLeft: '11%', paddingRight: spacing.sm, paddingVertical: spacing.md + spacing.xxs },
 }));

@@ -37,7 +37,7 @@ export const PeerRow = memo(function PeerRow({
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={[name, status.label, routeLabel && t('device.online'), routeLabel].filter(Boolean).join(', ')}
+        aria-label={[name, status.label, routeLabel, routeLabel && t('device.online')].filter(Boolean).join(', ')}
         onPress={() => onPress(peer)}
         style={styles.button}
       >
