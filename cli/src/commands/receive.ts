@@ -1,14 +1,12 @@
 import { access, constants } from 'node:fs/promises';
 import { aborted } from 'node:util';
-import { INBOX_ROOT, PRIVATE_ROOT, toDisplayText } from '@crosslane/core';
-import { CliError, toCliError } from '../cli-error.ts';
+import { toDisplayText } from '@crosslane/core';
+import { CliError } from '../cli-error.ts';
 import { answerPrompts } from '../incoming-prompts.ts';
 import { formatWords } from '../output/devices.ts';
 import { startTransferReporter } from '../output/transfer-reporter.ts';
 import { lockDataDirectory, runSession, type CommandContext, type Session } from '../session.ts';
 import { getIdentity, LISTENER_PORT_KEY } from './identity.ts';
-
-const FREE_SPACE_POLL_INTERVAL_MS = 5_000;
 
 export interface ReceiveOptions {
   outputDirectory: string;
@@ -27,12 +25,8 @@ export async function runReceive(context: CommandContext, options: ReceiveOption
     answerPrompts(session, acceptAll);
     await engine.start();
     await announceListener(session, options);
-    const pollTimer = setInterval(() => {
-      resumeTransfersThatFit(session).catch((error: unknown) => output.printError(toCliError(error)));
-    }, FREE_SPACE_POLL_INTERVAL_MS);
 
     await aborted(signal, session);
-    clearInterval(pollTimer);
     await stopReporter();
     await adapters.keyValueStore.removeItem(LISTENER_PORT_KEY);
   }).finally(releaseLock);
@@ -52,13 +46,4 @@ async function announceListener(session: Session, options: ReceiveOptions): Prom
     `  Words      ${formatWords(identity.fingerprint)}`,
   ];
   session.output.printResult({ event: 'listening', ...identity, port, outputDirectory }, lines.join('\n'));
-}
-
-/** The client has no Resume button, so a transfer that a full disk paused continues once its remainder fits. */
-async function resumeTransfersThatFit({ adapters: { fileSystem }, engine }: Session): Promise<void> {
-  for (const { id, state, localPauseReason, totalBytes, doneBytes } of engine.transfers.listTransfers()) {
-    if (state !== 'paused' || localPauseReason !== 'not_enough_space') continue;
-    const freeBytes = Math.min(await fileSystem.getFreeBytes(PRIVATE_ROOT), await fileSystem.getFreeBytes(INBOX_ROOT));
-    if (freeBytes > totalBytes - doneBytes) await engine.transfers.resumeTransfer(id);
-  }
 }
