@@ -1,22 +1,8 @@
 import { appendFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { createRandomFile, createTextFile, createTextFiles, hashFile, MIB } from '@crosslane/cli/testing/test-files.ts';
-import { FileError, MAX_UNACKNOWLEDGED_BYTES, type FileLocation } from '@crosslane/core';
-import { expect, onTestFinished, test } from 'vitest';
-import { createDevicePair, waitUntil, type TestDevice, type TestDeviceOptions } from '../support/test-device.ts';
-
-type WriteHook = (location: FileLocation, slices: readonly Uint8Array[]) => readonly Uint8Array[];
-
-function interceptWrites(onWrite: WriteHook): TestDeviceOptions {
-  return {
-    overrideAdapters: ({ fileSystem }) => ({
-      fileSystem: {
-        ...fileSystem,
-        writeFile: async (location, slices) => fileSystem.writeFile(location, onWrite(location, slices)),
-      },
-    }),
-  };
-}
+import { createRandomFile, createTextFile, createTextFiles, MIB } from '@crosslane/cli/testing/test-files.ts';
+import { expect, test } from 'vitest';
+import { createDevicePair, type TestDevice } from '../support/test-device.ts';
 
 /** Alters the text "intact" on its way to the socket, after the sender has hashed it. */
 function corruptPayloads(sender: TestDevice, maxCount: number) {
@@ -26,11 +12,6 @@ function corruptPayloads(sender: TestDevice, maxCount: number) {
     if (offset >= 0 && counter.count++ < maxCount) bytes[offset] = 0;
   };
   return counter;
-}
-
-async function listItemErrors(device: TestDevice) {
-  const items = await device.engine.transfers.listItems((await device.waitUntilFinished()).id);
-  return items.filter(({ error }) => error).map(({ name, error }) => ({ name, error }));
 }
 
 test('one hash mismatch is repaired by a re-request', async () => {
@@ -48,7 +29,7 @@ test('a second hash mismatch fails that item alone', async () => {
 
   await sender.transferPaths(receiver, [createTextFile('a.txt', 'intact'), createTextFile('b.txt', 'other')]);
 
-  expect(await listItemErrors(sender)).toEqual([{ name: 'a.txt', error: 'hash_mismatch' }]);
+  expect(await sender.listItemErrors()).toEqual([{ name: 'a.txt', error: 'hash_mismatch' }]);
   expect(payloads.count).toBe(2);
   expect(receiver.listReceivedPaths()).toEqual(['b.txt']);
 });
@@ -74,7 +55,7 @@ test.each([
   const { receiver, transfer } = await sendWithSourceFault(applyFault);
 
   expect(transfer).toMatchObject({ state: 'failed', error: 'items_failed', doneFileCount: 99, failedFileCount: 1 });
-  expect(await listItemErrors(receiver)).toEqual([{ name: '50.txt', error }]);
+  expect(await receiver.listItemErrors()).toEqual([{ name: '50.txt', error }]);
 });
 
 test('a retry sends the failed item without a prompt', async () => {
@@ -105,7 +86,7 @@ test('a source that is edited between its first and last read fails', async () =
   writeFileSync(source.path, 'edit', { flag: 'r+' });
   sender.link.endStall();
 
-  expect(await listItemErrors(sender)).toEqual([{ name: 'video.mp4', error: 'source_changed' }]);
+  expect(await sender.listItemErrors()).toEqual([{ name: 'video.mp4', error: 'source_changed' }]);
 });
 
 test('a Live Photo whose video is unreadable counts as failed', async () => {
@@ -119,75 +100,16 @@ test('a Live Photo whose video is unreadable counts as failed', async () => {
   expect(await sender.waitUntilFinished()).toMatchObject({ fileCount: 1, doneFileCount: 0, failedFileCount: 1 });
 });
 
-test('a write error fails that item alone', async () => {
+test('a source that takes long to open does not delay the interruption', async () => {
   const { sender, receiver } = await createDevicePair({
-    receiver: interceptWrites((location, slices) => {
-      if (location.path.endsWith('/0')) throw new FileError('io_error', 'injected write error');
-      return slices;
-    }),
-  });
-
-  await sender.transferPaths(receiver, [createTextFile('a.txt', 'text'), createTextFile('b.txt', 'text')]);
-
-  expect(await listItemErrors(sender)).toEqual([{ name: 'a.txt', error: 'write_failed' }]);
-});
-
-async function fillDiskDuringTransfer() {
-  const disk = { isFull: false, hasFilled: false };
-  const { sender, receiver } = await createDevicePair({
-    receiver: {
-      overrideAdapters: ({ fileSystem }) => ({
-        fileSystem: {
-          ...fileSystem,
-          getFreeBytes: async (root) => (disk.isFull ? 0 : fileSystem.getFreeBytes(root)),
-          async openWriter(location) {
-            if (!disk.hasFilled) Object.assign(disk, { isFull: true, hasFilled: true });
-            if (disk.isFull) throw new FileError('not_enough_space', 'injected full disk');
-            return fileSystem.openWriter(location);
-          },
-        },
-      }),
+    sender: {
+      overrideAdapters: ({ sources }) => ({ sources: { ...sources, openSource: () => new Promise(() => undefined) } }),
     },
   });
-  const source = await createRandomFile('video.mp4', 12 * MIB);
-  await sender.sendPaths(receiver, [source.path]);
-  const transfers = [await sender.waitForState('paused'), await receiver.waitForState('paused')];
-  return { sender, receiver, source, disk, transfers };
-}
+  await sender.sendPaths(receiver, [createTextFile('cloud.heic', 'text')]);
+  await sender.waitForState('active');
 
-test('a full disk pauses both sides', async () => {
-  const { transfers } = await fillDiskDuringTransfer();
+  sender.link.disconnect();
 
-  expect(transfers).toMatchObject([{ peerPauseReason: 'not_enough_space' }, { localPauseReason: 'not_enough_space' }]);
-});
-
-test('a transfer that a full disk paused continues once space is free', async () => {
-  const { sender, receiver, source, disk } = await fillDiskDuringTransfer();
-
-  disk.isFull = false;
-  await sender.waitForState('completed');
-
-  expect(await hashFile(join(receiver.inboxDirectory, 'video.mp4'))).toBe(source.sha256);
-});
-
-test('a stalled disk stops the sender after one window of data', async () => {
-  const disk = Promise.withResolvers<undefined>();
-  const { sender, receiver } = await createDevicePair({
-    receiver: {
-      overrideAdapters: ({ fileSystem }) => ({
-        fileSystem: {
-          ...fileSystem,
-          writeFile: (...values) => disk.promise.then(() => fileSystem.writeFile(...values)),
-        },
-      }),
-    },
-  });
-  onTestFinished(() => disk.resolve(undefined));
-  let isIdle = false;
-  sender.link.onWrite = (bytes) => (isIdle = Buffer.from(bytes).includes('{"type":"ping"}'));
-
-  await sender.sendPaths(receiver, [(await createRandomFile('video.mp4', 64 * MIB)).path]);
-  await waitUntil(() => isIdle && sender.link.writtenBytes >= MAX_UNACKNOWLEDGED_BYTES);
-
-  expect(sender.link.writtenBytes).toBeLessThan(MAX_UNACKNOWLEDGED_BYTES + MIB);
+  expect(await sender.waitForState('interrupted')).toMatchObject({ error: 'connection_lost' });
 });

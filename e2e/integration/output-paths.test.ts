@@ -194,3 +194,13 @@ test('a file that another peer sent is not reported as held', async () => {
 
   expect(otherSender.link.writtenBytes).toBeGreaterThan(100_000);
 });
+
+test('a directory that is sent again after the output directory changed arrives there', async () => {
+  const { sender, receiver, directory, texts } = await sendDirectoryOnce();
+  const uri = createTextFiles({});
+  await receiver.engine.settings.updateSettings({ outputDirectory: { uri, name: 'Picked' } });
+
+  await sender.transferPaths(receiver, [directory]);
+
+  expect(readTextFiles(uri)).toEqual(texts);
+});

@@ -10,6 +10,7 @@ import {
   type IncomingPrompt,
   type Peer,
   type Transfer,
+  type TransferItem,
   type TransferState,
 } from '@crosslane/core';
 import { createMemoryDiscoveryNetwork, type MemoryDiscoveryNetwork } from '@crosslane/dev/memory-discovery.ts';
@@ -129,6 +130,12 @@ export class TestDevice {
 
   waitForPrompt(): Promise<IncomingPrompt> {
     return waitUntil(() => this.engine.transfers.listPrompts()[0]);
+  }
+
+  /** Waits for a transfer to finish and returns its failed items. */
+  async listItemErrors(): Promise<Pick<TransferItem, 'name' | 'error'>[]> {
+    const items = await this.engine.transfers.listItems((await this.waitUntilFinished()).id);
+    return items.filter(({ error }) => error).map(({ name, error }) => ({ name, error }));
   }
 
   /** Returns the sorted relative paths of all received files, hidden ones included. */

@@ -1,4 +1,5 @@
 import { access, constants } from 'node:fs/promises';
+import { basename, resolve } from 'node:path';
 import { aborted } from 'node:util';
 import { toDisplayText } from '@crosslane/core';
 import { CliError } from '../cli-error.ts';
@@ -20,7 +21,9 @@ export async function runReceive(context: CommandContext, options: ReceiveOption
   await runSession(context, { inboxDirectory: outputDirectory, port, isReceivingEnabled: true }, async (session) => {
     const { adapters, engine, output, signal } = session;
     await access(outputDirectory, constants.W_OK);
-    await engine.settings.updateSettings({ downloadLayout: 'single' });
+    // An absolute root keeps what a sender delivered to one output directory from applying to another.
+    const root = { uri: resolve(outputDirectory), name: basename(outputDirectory) };
+    await engine.settings.updateSettings({ downloadLayout: 'single', outputDirectory: root });
     const stopReporter = startTransferReporter(session);
     answerPrompts(session, acceptAll);
     await engine.start();

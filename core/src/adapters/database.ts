@@ -6,7 +6,7 @@ export interface SqlStatement {
   parameters?: readonly SqlValue[];
 }
 
-/** A SQLite database in WAL mode with `synchronous = FULL`. Calls run one at a time, in call order. */
+/** A SQLite database in WAL mode. Calls run one at a time, in call order. */
 export interface DatabaseAdapter {
   queryRows<Row>(statement: SqlStatement): Promise<Row[]>;
   /** Applies all statements or none, and resolves once they are durable. */

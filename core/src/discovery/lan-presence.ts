@@ -11,6 +11,7 @@ export interface LanCandidate extends AddressHint {
   /** What the device said in its last authenticated `hello`, or null while it is offline. */
   device: DeviceSummary | null;
   lastSeenAt: number;
+  lastHintedAt: number;
   lastProbedAt: number;
   hasUnprobedHint: boolean;
   /** False from any failed dial until the next successful probe. */
@@ -26,6 +27,11 @@ export function mergeEndpoints(...lists: (readonly Endpoint[])[]): Endpoint[] {
 /** The table of devices on the local network. It performs no I/O. */
 export class LanPresence {
   private readonly candidates = new Map<string, LanCandidate>();
+  private readonly isPinned: (deviceId: string) => boolean;
+
+  constructor(isPinned: (deviceId: string) => boolean) {
+    this.isPinned = isPinned;
+  }
 
   listCandidates(): LanCandidate[] {
     return [...this.candidates.values()];
@@ -41,6 +47,7 @@ export class LanPresence {
     const verifiedEndpoints = candidate.device ? candidate.endpoints.slice(0, 1) : [];
     candidate.endpoints = mergeEndpoints(verifiedEndpoints, hint.endpoints, candidate.endpoints);
     candidate.fingerprint = hint.fingerprint;
+    candidate.lastHintedAt = Date.now();
     return candidate;
   }
 
@@ -66,6 +73,13 @@ export class LanPresence {
     }
   }
 
+  /** Forgets the unpinned devices that have neither answered nor been announced since `deadline`. */
+  deleteDepartedCandidates(deadline: number): void {
+    for (const { id, lastSeenAt, lastHintedAt } of this.candidates.values()) {
+      if (Math.max(lastSeenAt, lastHintedAt) < deadline && !this.isPinned(id)) this.candidates.delete(id);
+    }
+  }
+
   private createCandidate({ id, fingerprint }: Omit<AddressHint, 'endpoints'>): LanCandidate {
     if (this.candidates.size >= MAX_CANDIDATES) this.evictCandidate();
     const candidate = {
@@ -74,6 +88,7 @@ export class LanPresence {
       endpoints: [],
       device: null,
       lastSeenAt: 0,
+      lastHintedAt: 0,
       lastProbedAt: 0,
       hasUnprobedHint: false,
       isAnswering: false,
@@ -83,7 +98,7 @@ export class LanPresence {
   }
 
   private evictCandidate(): void {
-    const candidates = this.listCandidates();
+    const candidates = this.listCandidates().filter(({ id }) => !this.isPinned(id));
     const evicted = candidates.find((candidate) => !candidate.device) ?? candidates.at(-1);
     if (evicted) this.candidates.delete(evicted.id);
   }

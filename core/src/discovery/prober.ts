@@ -6,6 +6,8 @@ import type { LanCandidate } from './lan-presence.ts';
 import type { AddressHint } from './service-record.ts';
 
 const TICKS_PER_FAST_PROBE = 4;
+/** The lifetime of an mDNS record. Until it ends, the OS may not report a device that returns. */
+const DEPARTURE_TIMEOUT_MS = 75 * 60 * 1_000;
 
 export interface ProberOptions {
   hasUnfinishedTransfer: (peerId: string) => boolean;
@@ -33,6 +35,8 @@ export class Prober {
   /** Probes every known address now, and periodically from then on. */
   restart(): void {
     this.stop();
+    // Discovery has restarted too, and reports again the devices that are still there.
+    this.directory.presence.deleteDepartedCandidates(Date.now() - this.context.timing.peerExpiryMs);
     for (const peer of this.directory.pins.listPeers()) this.directory.presence.addHint(peer);
     for (const candidate of this.directory.presence.listCandidates()) void this.probeCandidate(candidate);
     this.timer = setInterval(() => this.probeDueCandidates(), this.tickMs);
@@ -75,6 +79,7 @@ export class Prober {
       if (isDue || candidate.hasUnprobedHint) void this.probeCandidate(candidate);
     }
     this.directory.presence.expireDevices(now - peerExpiryMs);
+    this.directory.presence.deleteDepartedCandidates(now - DEPARTURE_TIMEOUT_MS);
     this.directory.publishPeers();
   }
 }

@@ -75,16 +75,18 @@ export async function querySubdirectories(
   return rows.map((row) => ({ ...row, path: joinPath(directoryPath, row.name) }));
 }
 
-/** Returns the files that this sender delivered under each of `offeredPaths`, newest first. */
+/** Returns the files that this sender delivered to `root` under each of `offeredPaths`, newest first. */
 export async function findReceivedFiles(
   database: DatabaseAdapter,
   senderFingerprint: string,
+  root: string,
   offeredPaths: readonly string[],
 ): Promise<Map<string, ReceivedFile[]>> {
   const rows = await database.queryRows<ReceivedFile & { offeredPath: string }>({
+    // The unary plus keeps SQLite from choosing the index on root, which matches every row.
     sql: `SELECT offeredPath, root, path, size, sha256 FROM inboxEntries
-      WHERE offeredPath IN ${JSON_LIST} AND senderFingerprint = ? ORDER BY receivedAt DESC, itemIndex`,
-    parameters: [JSON.stringify(offeredPaths), senderFingerprint],
+      WHERE offeredPath IN ${JSON_LIST} AND senderFingerprint = ? AND +root = ? ORDER BY receivedAt DESC, itemIndex`,
+    parameters: [JSON.stringify(offeredPaths), senderFingerprint, root],
   });
   const filesByPath = new Map<string, ReceivedFile[]>(rows.map((row) => [row.offeredPath, []]));
   for (const row of rows) filesByPath.get(row.offeredPath)?.push(row);

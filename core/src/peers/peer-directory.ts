@@ -14,7 +14,7 @@ const MAX_STORED_ENDPOINTS = 4;
 /** Merges the pins, the local network and the account's registry into one list of peers. */
 export class PeerDirectory {
   readonly pins: PinStore;
-  readonly presence = new LanPresence();
+  readonly presence = new LanPresence((deviceId) => this.pins.getPeer(deviceId) !== undefined);
   private readonly context: EngineContext;
   private readonly changedFingerprints = new Map<string, string>();
   private linkedDevices = new Map<string, LinkedDevice>();

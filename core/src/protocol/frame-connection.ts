@@ -1,4 +1,5 @@
 import type { ByteStream } from '../adapters/sockets.ts';
+import { Signal } from '../concurrency/signal.ts';
 import type { Timing } from '../engine/timing.ts';
 import { ConnectionError, PeerError, ProtocolError } from './errors.ts';
 import { FrameDecoder, type Frame } from './frame-codec.ts';
@@ -17,6 +18,7 @@ export class FrameConnection {
   private readonly decoder = new FrameDecoder();
   private readonly writer: FrameWriter;
   private readonly heartbeatTimer: ReturnType<typeof setInterval>;
+  private readonly socketClosed = new Signal();
   private isOpen = true;
   private peekedFrame: Promise<Frame> | null = null;
   private lastRead: Promise<void> = Promise.resolve();
@@ -96,10 +98,19 @@ export class FrameConnection {
     this.closeWithMessage({ type: 'error', code: error.code, message });
   }
 
+  /** Leaves a connection alone that is already delivering its last message. */
   close(): void {
-    if (!this.isOpen) return;
+    if (this.isOpen) this.closeSocket();
+  }
+
+  closeSocket(): void {
     this.markClosed();
     this.stream.close();
+    this.socketClosed.trigger();
+  }
+
+  waitUntilSocketClosed(): Promise<void> {
+    return this.socketClosed.promise;
   }
 
   private markClosed(): void {
@@ -131,11 +142,11 @@ export class FrameConnection {
   }
 
   private async discardInput(): Promise<void> {
-    const timer = setTimeout(() => this.stream.close(), this.timing.readTimeoutMs);
+    const timer = setTimeout(() => this.closeSocket(), this.timing.readTimeoutMs);
     await this.lastRead;
     while (await this.stream.read().catch(() => null));
     clearTimeout(timer);
-    this.stream.close();
+    this.closeSocket();
   }
 
   private checkIdleTimes(tickMs: number): void {

@@ -32,3 +32,10 @@ test('a field of the wrong type is named in the error', () => {
     { seed: 1 },
   );
 });
+
+test('the error names the position of an invalid list element', () => {
+  const transferId = '00000000-0000-4000-8000-000000000000';
+  const offer = { type: 'offer', transferId, attempt: 0, chunkSize: 65_536, items: [], emptyDirectories: ['a', 1] };
+
+  expect(() => parseMessage(JSON.stringify(offer))).toThrow('field "emptyDirectories.1"');
+});

@@ -7,6 +7,7 @@ import {
   sha256Schema,
   uuidSchema,
 } from '../identity/device.ts';
+import { createListSchema, createMapSchema } from './collection-schemas.ts';
 import { ProtocolError } from './errors.ts';
 import { MAX_CHUNK_SIZE, MIN_CHUNK_SIZE } from './limits.ts';
 
@@ -45,8 +46,8 @@ const messageSchema = z.discriminatedUnion('type', [
     transferId: uuidSchema,
     attempt: countSchema,
     chunkSize: z.int().min(MIN_CHUNK_SIZE).max(MAX_CHUNK_SIZE),
-    items: z.array(offerItemSchema),
-    emptyDirectories: z.array(z.string()).default([]),
+    items: createListSchema(offerItemSchema),
+    emptyDirectories: createListSchema(z.string()).default([]),
     text: z.string().nullable().default(null),
     isPaused: z.boolean(),
     hasMore: z.boolean(),
@@ -54,8 +55,8 @@ const messageSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('accept'),
     transferId: uuidSchema,
-    have: z.record(uuidSchema, z.string()),
-    sizes: z.record(uuidSchema, countSchema).default({}),
+    have: createMapSchema(uuidSchema, z.string()),
+    sizes: createMapSchema(uuidSchema, countSchema).default({}),
     isPaused: z.boolean(),
     pauseReason: pauseReasonSchema.optional(),
     hasMore: z.boolean(),

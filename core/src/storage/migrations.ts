@@ -7,6 +7,7 @@ import type { DatabaseAdapter } from '../adapters/database.ts';
 const MIGRATIONS: readonly (readonly string[])[] = [
   [
     `CREATE TABLE IF NOT EXISTS transfers (id TEXT PRIMARY KEY, record TEXT NOT NULL)`,
+    `CREATE TABLE IF NOT EXISTS transferEmptyDirectories (transferId TEXT PRIMARY KEY, paths TEXT NOT NULL)`,
     `CREATE TABLE IF NOT EXISTS transferItems (
       transferId TEXT NOT NULL,
       itemIndex INTEGER NOT NULL,

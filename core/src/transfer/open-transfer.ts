@@ -2,12 +2,12 @@ import { mapInBatches } from '../concurrency/batches.ts';
 import type { EngineContext } from '../engine/context.ts';
 import { ChunkBitmap } from '../protocol/chunk-bitmap.ts';
 import { ProtocolError } from '../protocol/errors.ts';
-import { toTransferItem, type Item } from './item.ts';
+import { isItemFinished, toTransferItem, type Item } from './item.ts';
 import { SpeedMeter } from './speed-meter.ts';
 import { toTransfer, type TransferRecord } from './transfer-record.ts';
 import { canTransition, isFinishedState } from './transfer-states.ts';
 import { TransferTotals } from './transfer-totals.ts';
-import type { PauseReason, Transfer, TransferErrorCode, TransferState } from './types.ts';
+import type { ItemErrorCode, PauseReason, Transfer, TransferErrorCode, TransferState } from './types.ts';
 
 /** A transfer with its items in memory. Every change goes through it, so that totals and events stay in step. */
 export class OpenTransfer {
@@ -127,6 +127,15 @@ export class OpenTransfer {
     Object.assign(this.record, { finishedAt: Date.now(), localPauseReason: null, peerPauseReason: null });
     this.nextRetryAt = null;
     this.setState(state, error);
+  }
+
+  /** Fails the transfer, and with it each item that has no result yet. */
+  failUnfinishedItems(error: ItemErrorCode): void {
+    if (this.isFinished) return;
+    for (const item of this.items) {
+      if (!isItemFinished(item)) this.updateItem(item, { state: 'failed', error });
+    }
+    this.finishAs('failed', 'items_failed');
   }
 
   finishIfAllItemsFinished(): void {

@@ -13,7 +13,10 @@ export class TransferStore {
   }
 
   loadTransfers(): Promise<TransferRecord[]> {
-    return this.queryRecords({ sql: 'SELECT record FROM transfers' });
+    return this.queryRecords({
+      sql: `SELECT json_set(record, '$.emptyDirectories', json(coalesce(paths, '[]'))) AS record
+        FROM transfers LEFT JOIN transferEmptyDirectories ON transferId = id`,
+    });
   }
 
   async loadItems(transfer: TransferRecord): Promise<Item[]> {
@@ -27,7 +30,14 @@ export class TransferStore {
   /** Stores the transfer with exactly `items`. */
   async replaceTransfer(transfer: TransferRecord, items: readonly Item[]): Promise<void> {
     const itemStatements = await mapBatches(items, (batch) => createItemStatements(transfer, batch.map(toItemRecord)));
-    await this.saveTransfer(transfer, [], [createItemDeletion([transfer.id]), ...itemStatements.flat()]);
+    const directoryStatements = createReplaceStatements('transferEmptyDirectories', [
+      { transferId: transfer.id, paths: JSON.stringify(transfer.emptyDirectories) },
+    ]);
+    await this.saveTransfer(
+      transfer,
+      [],
+      [...createContentDeletions([transfer.id]), ...itemStatements.flat(), ...directoryStatements],
+    );
   }
 
   /** Commits the transfer, the changed items and `otherStatements` together. */
@@ -36,8 +46,10 @@ export class TransferStore {
     changedItems: readonly ItemRecord[] = [],
     otherStatements: readonly SqlStatement[] = [],
   ): Promise<void> {
+    // The list can be long and never changes, so only `replaceTransfer` writes it.
+    const record = JSON.stringify({ ...transfer, emptyDirectories: undefined });
     return this.database.runTransaction([
-      { sql: 'INSERT OR REPLACE INTO transfers VALUES (?, ?)', parameters: [transfer.id, JSON.stringify(transfer)] },
+      { sql: 'INSERT OR REPLACE INTO transfers VALUES (?, ?)', parameters: [transfer.id, record] },
       ...createItemStatements(transfer, changedItems),
       ...otherStatements,
     ]);
@@ -45,7 +57,7 @@ export class TransferStore {
 
   deleteTransfers(transferIds: readonly string[]): Promise<void> {
     return this.database.runTransaction([
-      createItemDeletion(transferIds),
+      ...createContentDeletions(transferIds),
       { sql: `DELETE FROM transfers WHERE id IN ${JSON_LIST}`, parameters: [JSON.stringify(transferIds)] },
     ]);
   }
@@ -84,9 +96,9 @@ function createItemStatements({ id: transferId }: TransferRecord, items: readonl
   );
 }
 
-function createItemDeletion(transferIds: readonly string[]): SqlStatement {
-  return {
-    sql: `DELETE FROM transferItems WHERE transferId IN ${JSON_LIST}`,
+function createContentDeletions(transferIds: readonly string[]): SqlStatement[] {
+  return ['transferItems', 'transferEmptyDirectories'].map((table) => ({
+    sql: `DELETE FROM ${table} WHERE transferId IN ${JSON_LIST}`,
     parameters: [JSON.stringify(transferIds)],
-  };
+  }));
 }

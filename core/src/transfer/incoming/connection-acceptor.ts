@@ -12,6 +12,9 @@ import { readOffer } from '../../protocol/offer-reader.ts';
 import { ConnectionQuota, type QuotaSlot } from './connection-quota.ts';
 import type { IncomingTransfers } from './incoming-transfers.ts';
 
+/** Includes the connections that are being told `busy`. Further ones are closed without a message. */
+const MAX_CONNECTIONS = 256;
+
 export interface AcceptorOptions {
   directory: PeerDirectory;
   transfers: IncomingTransfers;
@@ -36,13 +39,14 @@ export class ConnectionAcceptor {
 
   /** `tunnelDeviceId` is the linked device at the other end of a tunnel, or null on the LAN. */
   acceptConnection(socket: TlsConnection, tunnelDeviceId: string | null): void {
-    if (this.isStopped || (tunnelDeviceId === null && !this.isVisibleTo(socket.peerFingerprint))) socket.close();
+    const isVisible = tunnelDeviceId !== null || this.isVisibleTo(socket.peerFingerprint);
+    if (this.isStopped || !isVisible || this.connections.size >= MAX_CONNECTIONS) socket.close();
     else this.tasks.addTask(this.serveConnection(socket, tunnelDeviceId));
   }
 
   stop(): Promise<void> {
     this.isStopped = true;
-    for (const connection of this.connections) connection.close();
+    for (const connection of this.connections) connection.closeSocket();
     return this.tasks.waitUntilIdle();
   }
 
@@ -68,6 +72,7 @@ export class ConnectionAcceptor {
       if (!isPeerFailure(error)) throw error;
     } finally {
       connection.close();
+      await connection.waitUntilSocketClosed();
       quota.releaseSlot(slot);
       this.connections.delete(connection);
     }

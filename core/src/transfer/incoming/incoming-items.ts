@@ -1,9 +1,9 @@
 import { mapBatches, mapConcurrently, mapInBatches } from '../../concurrency/batches.ts';
 import type { EngineContext } from '../../engine/context.ts';
 import { findReceivedFiles, type ReceivedFile } from '../../inbox/inbox-queries.ts';
+import { resolveOutputRoot } from '../../inbox/output-layout.ts';
 import type { Offer } from '../../protocol/offer.ts';
 import { joinPath } from '../../storage/file-names.ts';
-import type { OfferItem } from '../../protocol/messages.ts';
 import { createItem, type Item } from '../item.ts';
 
 /** Creates the items of an attempt. `retainedItems` of the previous attempt keep their state if they are unchanged. */
@@ -14,34 +14,38 @@ export async function createIncomingItems(
   retainedItems: readonly Item[],
 ): Promise<Item[]> {
   const retainedByIndex = new Map(retainedItems.map((item) => [item.index, item]));
-  const newItems: Item[] = [];
   const items = await mapInBatches(offer.items, (offered, index) => {
     const retained = retainedByIndex.get(index);
-    if (retained && JSON.stringify(retained.offered) === JSON.stringify(offered)) return retained;
-    const item = createItem(offered, index, offer.chunkSize, null);
-    newItems.push(item);
-    return item;
+    const isUnchanged = retained && JSON.stringify(retained.offered) === JSON.stringify(offered);
+    return isUnchanged ? retained : createItem(offered, index, offer.chunkSize, null);
   });
-  const matchedPaths = new Set(retainedItems.map((item) => (item.location ?? item.existingLocation)?.path));
-  await mapBatches(newItems, async (batch) => {
-    const filesByPath = await findReceivedFiles(
-      context.adapters.database,
-      senderFingerprint,
-      batch.map(getOfferedPath),
-    );
-    await mapConcurrently(
-      batch.filter((item) => filesByPath.has(getOfferedPath(item))),
-      async (item) => {
-        const file = filesByPath
-          .get(getOfferedPath(item))
-          ?.find((file) => !matchedPaths.has(file.path) && mayBeEqual(item.offered, file));
-        if (!file) return;
-        matchedPaths.add(file.path);
-        await adoptExistingFile(context, item, file);
-      },
-    );
-  });
+  const newItems = items.filter((item) => item !== retainedByIndex.get(item.index));
+  const usedPaths = new Set(retainedItems.flatMap((item) => (item.location ?? item.existingLocation)?.path ?? []));
+  await mapBatches(newItems, (batch) => adoptExistingFiles(context, senderFingerprint, batch, usedPaths));
   return items;
+}
+
+/** Lets files that the same sender delivered earlier stand in for items. Each file serves at most one item. */
+async function adoptExistingFiles(
+  context: EngineContext,
+  senderFingerprint: string,
+  items: readonly Item[],
+  usedPaths: Set<string>,
+): Promise<void> {
+  const { database, fileSystem } = context.adapters;
+  const root = await resolveOutputRoot(context);
+  const filesByPath = await findReceivedFiles(database, senderFingerprint, root, items.map(getOfferedPath));
+  if (filesByPath.size === 0) return;
+  await mapConcurrently(items, async (item) => {
+    const candidates = filesByPath.get(getOfferedPath(item));
+    const file = candidates?.find((candidate) => !usedPaths.has(candidate.path) && mayBeEqual(item, candidate));
+    if (!file) return;
+    usedPaths.add(file.path);
+    const location = { root, path: file.path };
+    if ((await fileSystem.getInfo(location).catch(() => null))?.size !== file.size) return;
+    item.existingLocation = location;
+    item.chunks.addAllChunks();
+  });
 }
 
 function getOfferedPath({ offered }: Item): string {
@@ -49,14 +53,6 @@ function getOfferedPath({ offered }: Item): string {
 }
 
 /** Only selects a candidate: both sides rehash before it counts as verified. */
-function mayBeEqual(offered: OfferItem, file: ReceivedFile): boolean {
+function mayBeEqual({ offered }: Item, file: ReceivedFile): boolean {
   return !offered.isSizeEstimated && offered.size === file.size && (offered.sha256 ?? file.sha256) === file.sha256;
-}
-
-async function adoptExistingFile(context: EngineContext, item: Item, file: ReceivedFile): Promise<void> {
-  const existingLocation = { root: file.root, path: file.path };
-  const info = await context.adapters.fileSystem.getInfo(existingLocation).catch(() => null);
-  if (info?.size !== file.size) return;
-  item.existingLocation = existingLocation;
-  item.chunks.addAllChunks();
 }

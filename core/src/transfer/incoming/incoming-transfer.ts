@@ -37,8 +37,7 @@ export class IncomingTransfer {
     const { transfer, committer } = this;
     if (transfer.isFinished) return;
     try {
-      await this.context.adapters.fileSystem.createDirectory(getPartialDirectory(transfer.record.id));
-      await committer.commitOfferContent().catch((error: unknown) => this.handleDirectoryError(error));
+      await this.createDirectories();
       await committer.completeInterruptedCommits();
       transfer.finishIfAllItemsFinished();
     } catch (error) {
@@ -94,10 +93,16 @@ export class IncomingTransfer {
     await this.history.closeTransfer(transfer);
   }
 
-  private handleDirectoryError(error: unknown): void {
-    if (!isItemFailure(error)) throw error;
-    this.connection?.closeWithError(new ProtocolError('write_failed', 'an empty directory could not be created'));
-    this.transfer.finishAs('failed', 'items_failed');
+  /** A directory that cannot be created fails the transfer, because no reconnection would repair it. */
+  private async createDirectories(): Promise<void> {
+    try {
+      await this.context.adapters.fileSystem.createDirectory(getPartialDirectory(this.transfer.record.id));
+      await this.committer.commitOfferContent();
+    } catch (error) {
+      if (!isItemFailure(error)) throw error;
+      this.connection?.closeWithError(new ProtocolError('write_failed', 'a directory could not be created'));
+      this.transfer.failUnfinishedItems('write_failed');
+    }
   }
 
   /** Closes the connection, so that the next `accept` tells the sender what is really held. */

@@ -45,8 +45,13 @@ export class IncomingTransfers {
     for (const record of this.history.listRecords('in').filter(({ state }) => !isFinishedState(state))) {
       const controller = this.addController(await this.history.openTransfer(record));
       controller.transfer.setConnected(false);
-      await controller.recoverState();
-      await this.releaseIfFinished(record.id);
+      // Recovery can copy gigabytes, so startup does not wait for it.
+      this.locks
+        .runExclusively(getIncomingKey(record.peer.fingerprint, record.protocolId), null, async () => {
+          await controller.recoverState();
+          await this.releaseIfFinished(record.id);
+        })
+        .catch(this.context.onError);
     }
     const { adapters, onError } = this.context;
     await deleteOrphanedPartialData(adapters.fileSystem, new Set(this.controllers.keys())).catch(onError);

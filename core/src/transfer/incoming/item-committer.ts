@@ -16,6 +16,10 @@ const MAX_BATCH_ITEMS = 256;
 /** The error of each item, or null for one whose hash matched. */
 type Outcomes = Map<Item, ItemErrorCode | null>;
 
+function isVerified(item: Item): boolean {
+  return item.sha256 !== null && item.chunks.isFull;
+}
+
 /**
  * Makes the progress of an incoming transfer durable. Data is flushed before the database refers to it, and steps
  * run one at a time, so that an older state never overwrites a newer one.
@@ -56,7 +60,7 @@ export class ItemCommitter {
 
   /** Commits the items that were verified but whose commit a crash or a storage error interrupted. */
   async completeInterruptedCommits(): Promise<void> {
-    const items = this.transfer.items.filter((item) => item.sha256 !== null && !isItemFinished(item));
+    const items = this.transfer.items.filter((item) => isVerified(item) && !isItemFinished(item));
     await Promise.all(items.map((item) => this.commitOutcome(item, null))).finally(() => this.waitUntilIdle());
   }
 
@@ -91,7 +95,8 @@ export class ItemCommitter {
     if (this.nextBatch?.outcomes === outcomes) this.nextBatch = null;
     const { transfer } = this;
     const items = [...outcomes.keys()]
-      .filter((item) => !isItemFinished(item))
+      // A failed checkpoint can have discarded the data of an item since its hash matched.
+      .filter((item) => !isItemFinished(item) && (outcomes.get(item) !== null || isVerified(item)))
       .sort((left, right) => left.index - right.index);
     await this.assignLocations(items.filter((item) => outcomes.get(item) === null));
     const getResult = (item: Item): Pick<Item, 'state' | 'error'> =>
@@ -112,9 +117,11 @@ export class ItemCommitter {
       item.location = item.existingLocation;
       if (!item.location) unmovedItems.push(item);
     }
-    if (unmovedItems.length === 0) return;
-    await this.syncPartialFiles(unmovedItems);
-    await this.mover.moveItems(unmovedItems);
+    if (unmovedItems.length > 0) {
+      await this.syncPartialFiles(unmovedItems);
+      await this.mover.moveItems(unmovedItems);
+    }
+    await this.mover.syncMoves(verifiedItems.filter((item) => !item.existingLocation));
   }
 
   /** After a failed fsync the OS may drop the data and report success next time, so the chunks count as lost. */

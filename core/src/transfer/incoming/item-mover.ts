@@ -44,8 +44,20 @@ export class ItemMover {
         throw error;
       }
     });
-    const directories = listAncestorDirectories(items.flatMap((item) => item.location ?? []));
-    await this.context.adapters.fileSystem.syncLocations(directories);
+  }
+
+  /** Flushes the directories of moved items. When that fails, the files are deleted and lose their `location`. */
+  async syncMoves(items: readonly Item[]): Promise<void> {
+    const { fileSystem } = this.context.adapters;
+    const locations = items.flatMap((item) => item.location ?? []);
+    if (locations.length === 0) return;
+    try {
+      await fileSystem.syncLocations(listAncestorDirectories(locations));
+    } catch (error) {
+      ignoreItemFailure(error);
+      await mapConcurrently(locations, (location) => fileSystem.deleteLocation(location));
+      for (const item of items) item.location = null;
+    }
   }
 
   /** Resolves with the location of each of `record.emptyDirectories`. */

@@ -27,6 +27,8 @@ export class ItemReceiver {
   private readonly partialLocation: FileLocation;
   private readonly hasher: ChunkHasher;
   private readonly receivedIndexes = new Set<number>();
+  /** True when the partial file vanished under the streamed hash, which then proves nothing. */
+  private hasLostChunks = false;
   private lastWrite: Promise<void> = Promise.resolve();
 
   constructor(scope: ReceiveScope, item: Item) {
@@ -75,6 +77,7 @@ export class ItemReceiver {
   async computeSha256(): Promise<string | null> {
     const { existingLocation, size } = this.item;
     const { fileSystem } = this.scope.context.adapters;
+    if (this.hasLostChunks) return null;
     if (size === 0 && !existingLocation) await fileSystem.writeFile(this.partialLocation, []);
     if (existingLocation && (await fileSystem.getInfo(existingLocation))?.size !== size) return null;
     return this.hasher.computeDigest().catch(() => null);
@@ -91,6 +94,8 @@ export class ItemReceiver {
     if (chunks.heldBytes === 0) {
       await fileSystem.writeFile(this.partialLocation, index === 0 ? slices : []);
       if (index === 0) return;
+    } else if (!(await fileSystem.getInfo(this.partialLocation))) {
+      this.hasLostChunks = true;
     }
     const writer = await fileSystem.openWriter(this.partialLocation);
     try {

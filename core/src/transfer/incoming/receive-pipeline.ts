@@ -1,10 +1,11 @@
 import pLimit from 'p-limit';
 import { Budget } from '../../concurrency/budget.ts';
 import { TaskGroup } from '../../concurrency/task-group.ts';
+import { getWritableBytes } from '../../inbox/output-layout.ts';
 import { createUnexpectedMessageError, ProtocolError } from '../../protocol/errors.ts';
 import type { Frame } from '../../protocol/frame-codec.ts';
 import { MAX_ITEMS_AWAITING_RESULT, MAX_OPEN_FILES, MAX_UNACKNOWLEDGED_BYTES } from '../../protocol/limits.ts';
-import type { MessageOf } from '../../protocol/messages.ts';
+import type { Message, MessageOf } from '../../protocol/messages.ts';
 import { checkItemSize } from '../../protocol/offer.ts';
 import type { ItemErrorCode } from '../types.ts';
 import { createResultMessage } from './accept-messages.ts';
@@ -45,12 +46,17 @@ export class ReceivePipeline {
     this.addItemTask(receiver, this.storeChunk(receiver, message, frame));
   }
 
-  handleSize({ type, itemId, size }: MessageOf<'item_size'>): void {
-    const { transfer } = this.scope;
+  /** The offer's free-space check covered only the estimate, so an item that outgrows the disk fails here. */
+  async handleSize(message: MessageOf<'item_size'>): Promise<void> {
+    const { context, transfer } = this.scope;
+    const { type, itemId, size } = message;
     const item = transfer.getItem(itemId);
     if (item.isSizeExact) throw createUnexpectedMessageError(type, `for itemId ${itemId}, whose size is exact`);
     checkItemSize(size, transfer.record.chunkSize);
     transfer.clearChunks(item, { size, isSizeExact: true });
+    if (size <= item.offered.size || size <= (await getWritableBytes(context))) return;
+    const receiver = this.findReceiver(message);
+    if (receiver) this.tasks.addTask(this.finishItem(receiver, 'write_failed'));
   }
 
   handleDigest(message: MessageOf<'item_digest'>): void {
@@ -72,7 +78,7 @@ export class ReceivePipeline {
   }
 
   /** Returns null for an item whose outcome is settled: the sender's frames can cross its result. */
-  private findReceiver({ type, itemId }: MessageOf<'chunk' | 'item_digest' | 'item_error'>): ItemReceiver | null {
+  private findReceiver({ type, itemId }: { type: Message['type']; itemId: string }): ItemReceiver | null {
     const existing = this.receivers.get(itemId);
     if (existing) return existing.isFinishing ? null : existing;
     const item = this.scope.transfer.getItem(itemId);

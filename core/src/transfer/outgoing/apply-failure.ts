@@ -16,7 +16,7 @@ export function applyFailure(transfer: OpenTransfer, error: unknown): void {
     case 'unsupported_version':
       return transfer.finishAs('failed', error.code);
     case 'write_failed':
-      return transfer.finishAs('failed', 'items_failed');
+      return transfer.failUnfinishedItems(error.code);
     default:
       return transfer.finishAs('failed', 'protocol_error');
   }

@@ -1,5 +1,6 @@
 import type { SourceReader } from '../../adapters/sources.ts';
 import type { Budget } from '../../concurrency/budget.ts';
+import { Signal } from '../../concurrency/signal.ts';
 import type { EngineContext } from '../../engine/context.ts';
 import { ProtocolError } from '../../protocol/errors.ts';
 import type { FrameConnection } from '../../protocol/frame-connection.ts';
@@ -16,6 +17,7 @@ export interface SendScope {
 }
 
 class SourceChangedError extends Error {}
+class SenderStoppedError extends Error {}
 
 /** Sends one item on one connection: its missing chunks, then `item_digest` or `item_error`. */
 export class ItemSender {
@@ -25,7 +27,7 @@ export class ItemSender {
   /** Chunk lengths by index. */
   private readonly unacknowledgedChunks = new Map<number, number>();
   private nextIndex = 0;
-  private isStopped = false;
+  private readonly stopSignal = new Signal();
 
   constructor(scope: SendScope, item: Item) {
     this.scope = scope;
@@ -38,7 +40,7 @@ export class ItemSender {
     const itemId = this.item.offered.id;
     let reader: SourceReader | undefined;
     try {
-      reader = await context.adapters.sources.openSource(this.item.sourceUri ?? '');
+      reader = await this.openSource();
       this.checkSourceMetadata(reader);
       const sha256 = await this.sendChunks(reader, onChunkQueued);
       if (await reader.hasChanged()) throw new SourceChangedError();
@@ -47,7 +49,7 @@ export class ItemSender {
       connection.sendMessage({ type: 'item_digest', itemId, sha256 });
     } catch (error) {
       const reason = error instanceof SourceChangedError ? 'source_changed' : 'source_unreadable';
-      if (!this.isStopped) connection.sendMessage({ type: 'item_error', itemId, reason });
+      if (!this.stopSignal.isTriggered) connection.sendMessage({ type: 'item_error', itemId, reason });
     }
     await reader?.close().catch(context.onError);
   }
@@ -64,9 +66,18 @@ export class ItemSender {
 
   /** Stops reading and returns this item's share of the window. */
   stop(): void {
-    this.isStopped = true;
+    this.stopSignal.trigger();
     for (const length of this.unacknowledgedChunks.values()) this.scope.window.release(length);
     this.unacknowledgedChunks.clear();
+  }
+
+  /** Opening can take minutes when the OS downloads the source, so `stop` does not wait for it. */
+  private async openSource(): Promise<SourceReader> {
+    const opening = this.scope.context.adapters.sources.openSource(this.item.sourceUri ?? '');
+    const reader = await Promise.race([opening, this.stopSignal.promise]);
+    if (reader) return reader;
+    opening.then((lateReader) => lateReader.close()).catch(() => undefined);
+    throw new SenderStoppedError();
   }
 
   private checkSourceMetadata({ size, modifiedAt }: SourceReader): void {
@@ -85,7 +96,7 @@ export class ItemSender {
     const { chunks, offered } = this.item;
     const hasher = new ChunkHasher(context.adapters.crypto.createSha256(), {
       chunkCount: chunks.chunkCount,
-      canReadChunk: (index) => index < this.nextIndex && !this.isStopped,
+      canReadChunk: (index) => index < this.nextIndex && !this.stopSignal.isTriggered,
       readChunk: (index) => this.readChunk(reader, index),
     });
     try {
@@ -108,9 +119,9 @@ export class ItemSender {
   private async reserveWindow(index: number): Promise<void> {
     const { length } = this.item.chunks.getChunkRange(index);
     await this.scope.window.acquire(length);
-    if (this.isStopped) {
+    if (this.stopSignal.isTriggered) {
       this.scope.window.release(length);
-      throw new Error(`sender of itemId ${this.item.offered.id} is stopped`);
+      throw new SenderStoppedError();
     }
     this.unacknowledgedChunks.set(index, length);
   }

@@ -49,7 +49,7 @@ export class OutgoingTransfers {
   async stop(): Promise<void> {
     this.isStarted = false;
     for (const controller of this.controllers.values()) controller.stop();
-    await Promise.all(this.runs.values());
+    await Promise.all([...this.runs.values(), this.retryExclusively(() => undefined)]);
   }
 
   getController(transferId: string): OutgoingTransfer | undefined {
