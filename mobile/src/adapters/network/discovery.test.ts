@@ -1,11 +1,14 @@
 import { EventEmitter } from 'node:events';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import Zeroconf from 'react-native-zeroconf';
 import { createDiscoveryAdapter } from './discovery.ts';
+import { listLanAddresses } from './network.ts';
 
 jest.mock('react-native-zeroconf', () => jest.fn());
+jest.mock('./network.ts', () => ({ listLanAddresses: jest.fn() }));
 
 const RETRY_DELAY_MS = 2_000;
+const RESPONDER_IDLE_TIMEOUT_MS = 5_000;
 const ANNOUNCEMENT = { instanceName: 'phone', port: 47_810, txt: { version: '1' } };
 const RECORD = { addresses: ['192.168.1.2'], port: 47_810, txt: { version: '1' } };
 
@@ -14,6 +17,7 @@ let zeroconf;
 beforeEach(() => {
   jest.useFakeTimers();
   AppState.currentState = 'active';
+  jest.mocked(listLanAddresses).mockResolvedValue(['192.168.1.5']);
   zeroconf = Object.assign(new EventEmitter(), {
     checkLocalNetworkAccess: jest.fn(async () => 'granted'),
     scan: jest.fn(),
@@ -30,6 +34,12 @@ async function startDiscovery({ adapter = createDiscoveryAdapter(), announcement
   await adapter.startDiscovery(options);
   await jest.advanceTimersByTimeAsync(0);
   return { adapter, ...options };
+}
+
+async function restartDiscovery(adapter, lanAddresses) {
+  jest.mocked(listLanAddresses).mockResolvedValue(lanAddresses);
+  await adapter.stopDiscovery();
+  await startDiscovery({ adapter });
 }
 
 test('announces the service', async () => {
@@ -164,3 +174,50 @@ test('does not browse when it is stopped during the permission check', async () 
 
   expect(zeroconf.scan).not.toHaveBeenCalled();
 });
+
+test('browses again at once when the IPv4 addresses are unchanged', async () => {
+  const { adapter } = await startDiscovery();
+
+  await restartDiscovery(adapter, ['192.168.1.5', '2001:db8::5']);
+
+  expect(zeroconf.scan).toHaveBeenCalledTimes(2);
+});
+
+if (Platform.OS === 'android') {
+  test('browses a new network only after the previous responder has exited', async () => {
+    const { adapter } = await startDiscovery();
+
+    await restartDiscovery(adapter, ['10.0.0.5']);
+
+    await jest.advanceTimersByTimeAsync(RESPONDER_IDLE_TIMEOUT_MS);
+    expect(zeroconf.scan).toHaveBeenCalledTimes(1);
+    await jest.runAllTimersAsync();
+    expect(zeroconf.scan).toHaveBeenCalledTimes(2);
+  });
+
+  test('leaves the previous responder idle during a second restart on the new network', async () => {
+    const { adapter } = await startDiscovery();
+    await restartDiscovery(adapter, ['10.0.0.5']);
+
+    await restartDiscovery(adapter, ['10.0.0.5']);
+
+    expect(zeroconf.scan).toHaveBeenCalledTimes(1);
+  });
+
+  test('cancels a pending announcement when it is stopped', async () => {
+    zeroconf.publishService.mockReturnValue(Promise.withResolvers().promise);
+    const { adapter } = await startDiscovery();
+
+    await adapter.stopDiscovery();
+
+    expect(zeroconf.unpublishService).toHaveBeenCalledWith('phone', 'DNSSD');
+  });
+} else {
+  test('browses a new network at once', async () => {
+    const { adapter } = await startDiscovery();
+
+    await restartDiscovery(adapter, ['10.0.0.5']);
+
+    expect(zeroconf.scan).toHaveBeenCalledTimes(2);
+  });
+}

@@ -1,6 +1,7 @@
 import { SERVICE_TYPE, type DiscoveryAdapter, type DiscoveryOptions } from '@crosslane/core';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import Zeroconf, { type Service, type ZeroconfError } from 'react-native-zeroconf';
+import { listLanAddresses } from './network.ts';
 
 /** iOS refuses to browse for a moment after foregrounding, and grants no access while its prompt is open. */
 const RETRY_DELAY_MS = 2_000;
@@ -8,14 +9,34 @@ const RETRY_DELAY_MS = 2_000;
 /** `implType` applies to Android, whose NSD backend blocks on a reverse DNS lookup below Android 16. */
 const SERVICE = { type: SERVICE_TYPE, protocol: 'tcp', implType: 'DNSSD' } as const;
 
+/** The embedded mDNS responder of the DNSSD backend exits after 5 s without an operation. */
+const RESPONDER_EXIT_DELAY_MS = 6_000;
+
 export function createDiscoveryAdapter(): DiscoveryAdapter {
   let session: DiscoverySession | undefined;
+  let lastIpv4Addresses: string | undefined;
+  let responderExit = Promise.resolve();
+
+  /**
+   * The embedded responder lists the interfaces when it starts. From Android 11 it may not bind the netlink socket
+   * that reports changes, so only a new responder can use a new network.
+   */
+  async function scheduleResponderRestartIfStale(): Promise<void> {
+    const ipv4Addresses = (await listLanAddresses()).filter((address) => !address.includes(':')).join();
+    if (lastIpv4Addresses !== undefined && ipv4Addresses !== lastIpv4Addresses) {
+      responderExit = new Promise((resolve) => setTimeout(resolve, RESPONDER_EXIT_DELAY_MS));
+    }
+    lastIpv4Addresses = ipv4Addresses;
+  }
+
   return {
     async startDiscovery(options) {
+      if (Platform.OS === 'android') await scheduleResponderRestartIfStale();
       // Android's permission dialog backgrounds the app. Foregrounding restarts discovery, which would prompt again.
       const mayPrompt = session === undefined;
-      session = new DiscoverySession(options);
-      void session.start(mayPrompt);
+      const newSession = new DiscoverySession(options);
+      session = newSession;
+      void responderExit.then(() => newSession.start(mayPrompt));
     },
     async stopDiscovery() {
       await session?.stop();
@@ -84,8 +105,13 @@ class DiscoverySession {
   }
 
   private async unpublish(): Promise<void> {
+    const { announcement } = this.options;
+    if (announcement === null || this.publication === undefined) return;
+    // Only Android can cancel a pending publication, which would keep its responder running.
+    const canCancel = Platform.OS === 'android' && !this.isPublished;
     try {
-      if (this.publication) await this.zeroconf.unpublishService(await this.publication, SERVICE.implType);
+      const name = canCancel ? announcement.instanceName : await this.publication;
+      await this.zeroconf.unpublishService(name, SERVICE.implType);
     } catch {
       // Both calls reject only when the service is not announced.
     }

@@ -40,7 +40,7 @@ export function createNetworkAdapter(onError: (error: unknown) => void): Network
 }
 
 /** Omits link-local IPv6 addresses, which an interface has even when it is not connected. */
-async function listLanAddresses(): Promise<string[]> {
+export async function listLanAddresses(): Promise<string[]> {
   return (await TlsSocket.listInterfaceAddresses())
     .filter(({ interfaceName, address }) => LAN_INTERFACE_NAME.test(interfaceName) && !isIpv6LinkLocal(address))
     .map(({ address }) => normalizeAddress(address));
