@@ -1,10 +1,11 @@
 import '../testing/native-mocks.ts';
 import { INBOX_ROOT } from '@crosslane/core';
-import { getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
+import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
 import { FileAttributes } from '../../../modules/file-attributes/index.ts';
 import { getLivePhotoModule } from '../../../modules/live-photo/index.ts';
 import { getAppDirectories } from '../files/directories.ts';
+import { storage } from '../testing/fake-storage.ts';
 import { createGalleryWriter } from './gallery.ts';
 
 const directories = getAppDirectories();
@@ -41,6 +42,17 @@ if (Platform.OS === 'ios') {
 
     expect(await createGalleryWriter(directories).requestWriteAccess()).toBe(true);
     expect(requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test('saves a file of a picked directory under its own name', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(30);
+    Asset.create = jest.fn(async () => ({ id: 'content://media/1' }));
+    const root = 'content://com.android.externalstorage.documents/tree/primary%3APhotos';
+    storage.writeText(`${root}/document/primary%3APhotos%2Fa.jpg`, 'photo');
+
+    await createGalleryWriter(directories).saveFile({ root, path: 'a.jpg' });
+
+    expect(Asset.create).toHaveBeenCalledWith(expect.stringMatching(/^file:.*\/a\.jpg$/));
   });
 
   test('treats an unreadable asset as missing', async () => {

@@ -12,12 +12,13 @@ import { hasAsset } from './asset-sources.ts';
 const ANDROID_11_API_LEVEL = 30;
 
 export function createGalleryWriter(directories: AppDirectories): GalleryWriter {
-  // From Android 11, adding an asset needs no permission and accepts a content URI.
+  // From Android 11, adding an asset needs no permission.
   const hasScopedStorage = Platform.OS === 'android' && Platform.Version >= ANDROID_11_API_LEVEL;
 
   async function saveFile(location: FileLocation): Promise<string> {
     const uri = getLocationUri(directories, location);
-    if (hasScopedStorage || !isContentUri(uri)) return (await Asset.create(uri)).id;
+    if (!isContentUri(uri)) return (await Asset.create(uri)).id;
+    // The library names an asset after the URI's last segment, which here is a document ID such as primary:DCIM/a.jpg.
     const copyUri = await createTemporaryCopy(directories, uri, splitPath(location.path).name);
     try {
       return (await Asset.create(copyUri)).id;
