@@ -1,5 +1,5 @@
 import '../testing/native-mocks.ts';
-import { getPermissionsAsync, Query } from 'expo-media-library';
+import { Album, getPermissionsAsync, Query } from 'expo-media-library';
 import { Platform } from 'react-native';
 import { FileAttributes } from '../../../modules/file-attributes/index.ts';
 import { getLivePhotoModule } from '../../../modules/live-photo/index.ts';
@@ -8,6 +8,21 @@ import { createMediaLibrary } from './media-library.ts';
 
 const library = createMediaLibrary();
 const { listAssetSummaries, exportResource } = jest.mocked(getLivePhotoModule());
+
+/** Both parameters map an album's title, which is also its ID, to its asset IDs in query order. */
+function mockAlbums({ userAlbums, smartAlbums = {} }) {
+  const albums = { ...userAlbums, ...smartAlbums };
+  jest.mocked(getPermissionsAsync).mockResolvedValue({ granted: true, accessPrivileges: 'all' });
+  Album.getAlbumsMetadata = async () => Object.keys(userAlbums).map((id) => ({ id, title: id }));
+  Album.getSmartAlbums = async () => Object.keys(smartAlbums).map((id) => ({ id, getTitle: async () => id }));
+  jest.mocked(Album).mockImplementation((id) => ({ id, getAssetCount: async () => albums[id].length }));
+  jest.mocked(Query).mockImplementation(() => {
+    const chain = jest.fn().mockReturnThis();
+    const album = jest.fn();
+    const exeForMetadata = async () => albums[album.mock.lastCall[0].id].map((id) => ({ id }));
+    return { within: chain, orderBy: chain, offset: chain, limit: chain, album, exeForMetadata };
+  });
+}
 
 test.each([
   [{ granted: true, accessPrivileges: 'all' }, 'granted'],
@@ -36,6 +51,18 @@ test.each([
   expect(await library.listAssets({ albumId: null, offset: 0, limit: 1 })).toMatchObject([expectedAsset]);
 });
 
+test('lists an album with its asset count, and its newest asset as the cover', async () => {
+  mockAlbums({ userAlbums: { Trips: ['newest', 'oldest'] } });
+
+  expect(await library.listAlbums()).toEqual([{ id: 'Trips', title: 'Trips', assetCount: 2, coverUri: 'newest' }]);
+});
+
+test('omits an album without photos or videos', async () => {
+  mockAlbums({ userAlbums: { Music: [] } });
+
+  expect(await library.listAlbums()).toEqual([]);
+});
+
 test('describes 20,000 assets in 10 native calls', async () => {
   const listAssets = Platform.OS === 'ios' ? listAssetSummaries : jest.spyOn(FileAttributes, 'listAssetAttributes');
   listAssets.mockResolvedValue([]);
@@ -59,6 +86,12 @@ if (Platform.OS === 'ios') {
       { name: 'IMG_1.MOV', ...sharedFields },
     ]);
     expect(exportResource).not.toHaveBeenCalled();
+  });
+
+  test("lists smart albums before the user's albums", async () => {
+    mockAlbums({ userAlbums: { Trips: ['a'] }, smartAlbums: { Videos: ['b'] } });
+
+    expect(await library.listAlbums()).toMatchObject([{ title: 'Videos' }, { title: 'Trips' }]);
   });
 
   test('lists no albums with limited access', async () => {

@@ -1,5 +1,6 @@
 import '../testing/native-mocks.ts';
 import { INBOX_ROOT } from '@crosslane/core';
+import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -46,5 +47,18 @@ if (Platform.OS === 'android') {
     await sharing.shareFile(PHOTO);
 
     expect(shareAsync).toHaveBeenCalledWith(`${directories.inbox}a.jpg`, {});
+  });
+
+  test('opens a file in Quick Look', async () => {
+    Object.assign(File.prototype, { canPreview: async () => true, preview: jest.fn() });
+
+    expect(await sharing.openFile(PHOTO)).toBe(true);
+    expect(File.prototype.preview.mock.contexts).toMatchObject([{ uri: `${directories.inbox}a.jpg` }]);
+  });
+
+  test('reports that Quick Look cannot show a type', async () => {
+    Object.assign(File.prototype, { canPreview: async () => false });
+
+    expect(await sharing.openFile(PHOTO)).toBe(false);
   });
 }
