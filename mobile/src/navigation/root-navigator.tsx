@@ -30,6 +30,7 @@ import { useTheme } from '../theme/index.ts';
 import type { RootStackParamList } from './routes.ts';
 import { getLargeTitleOptions, getSheetOptions, getStackOptions } from './screen-options.tsx';
 import { TabNavigator } from './tab-navigator.tsx';
+import { useEditorOptions } from './use-editor-options.ts';
 import { useFittedSheetOptions } from './use-fitted-sheet-options.ts';
 import { useStackNavigator } from './use-stack-navigator.ts';
 
@@ -41,8 +42,9 @@ export function RootNavigator({ appVersion }: { appVersion: string }): ReactElem
   const Stack = useStackNavigator<RootStackParamList>();
   const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
   const isSignedIn = useAccountState().account !== null;
-  const promptSheet = usePromptSheetOptions();
-  const tallSheet = useFittedSheetOptions(TALL_SHEET_HEIGHT);
+  const editorOptions = useEditorOptions();
+  const promptSheetOptions = usePromptSheetOptions();
+  const tallSheetOptions = useFittedSheetOptions(TALL_SHEET_HEIGHT);
 
   if (!hasCompletedOnboarding) {
     return (
@@ -59,18 +61,22 @@ export function RootNavigator({ appVersion }: { appVersion: string }): ReactElem
     <Stack.Navigator screenOptions={getStackOptions(theme)}>
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
 
-      <Stack.Screen name="Device" component={DeviceScreen} options={tallSheet} />
-      <Stack.Screen name="Repair" component={RepairScreen} options={tallSheet} />
-      <Stack.Screen name="DiscoveryHelp" component={DiscoveryHelpScreen} options={tallSheet} />
-      <Stack.Screen name="Hotspot" component={HotspotScreen} options={tallSheet} />
-      <Stack.Screen name="MyQr" component={MyQrScreen} options={tallSheet} />
-      <Stack.Screen name="Scan" component={ScanScreen} options={tallSheet} />
-      <Stack.Screen name="ConfirmPairing" component={ConfirmPairingScreen} options={tallSheet} />
+      <Stack.Screen name="Device" component={DeviceScreen} options={tallSheetOptions} />
+      <Stack.Screen name="Repair" component={RepairScreen} options={tallSheetOptions} />
+      <Stack.Screen name="DiscoveryHelp" component={DiscoveryHelpScreen} options={tallSheetOptions} />
+      <Stack.Screen name="Hotspot" component={HotspotScreen} options={tallSheetOptions} />
+      <Stack.Screen name="MyQr" component={MyQrScreen} options={tallSheetOptions} />
+      <Stack.Screen name="Scan" component={ScanScreen} options={tallSheetOptions} />
+      <Stack.Screen name="ConfirmPairing" component={ConfirmPairingScreen} options={tallSheetOptions} />
 
       <Stack.Screen name="Picker" component={PickerScreen} options={getSheetOptions(theme, [1])} />
-      <Stack.Screen name="ComposeText" component={ComposeTextScreen} options={getSheetOptions(theme, [1])} />
+      <Stack.Screen
+        name="ComposeText"
+        component={ComposeTextScreen}
+        options={{ ...editorOptions, title: t('send.text.label') }}
+      />
       <Stack.Screen name="ChooseDevices" component={ChooseDevicesScreen} options={getSheetOptions(theme, [0.88])} />
-      <Stack.Screen name="IncomingPrompt" component={IncomingPromptScreen} options={promptSheet} />
+      <Stack.Screen name="IncomingPrompt" component={IncomingPromptScreen} options={promptSheetOptions} />
       <Stack.Screen name="TransferDetail" component={TransferDetailScreen} />
       <Stack.Screen name="InboxDirectory" component={InboxDirectoryScreen} />
       {/* The back swipe would compete with paging. The viewer closes with a downward swipe instead. */}

@@ -28,6 +28,8 @@ export interface AppStores {
   draft: StoreApi<OutgoingContent | null>;
   /** The number of components that keep the screen awake. */
   keepAwakeCount: StoreApi<number>;
+  /** The number of open dialogs and system pickers that defer the incoming prompt. */
+  promptDeferralCount: StoreApi<number>;
 }
 
 export function createAppStores(engine: Engine): AppStores {
@@ -40,6 +42,7 @@ export function createAppStores(engine: Engine): AppStores {
     transfers: createStore(() => createTransfersState(engine.transfers.listTransfers())),
     draft: createStore<OutgoingContent | null>(() => null),
     keepAwakeCount: createStore(() => 0),
+    promptDeferralCount: createStore(() => 0),
   };
 }
 

@@ -52,6 +52,10 @@ export function usePrompts(): IncomingPrompt[] {
   return useStore(useStores().prompts);
 }
 
+export function useIsPromptDeferred(): boolean {
+  return useStore(useStores().promptDeferralCount, (count) => count > 0);
+}
+
 export function useDraft(): OutgoingContent | null {
   return useStore(useStores().draft);
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View, type TextInputProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { usePromptDeferral } from '../../hooks/use-prompt-deferral.ts';
 import { useSubmission } from '../../hooks/use-submission.ts';
 import { createStyles, useTheme } from '../../theme/index.ts';
 import { ButtonRow } from './button-row.tsx';
@@ -38,6 +39,7 @@ export function InputDialog({
   const { isAndroid } = useTheme();
   const [text, setText] = useState(initialValue);
   const { isSubmitting, error, submitAction, clearError } = useSubmission();
+  usePromptDeferral(true);
 
   function changeText(nextText: string): void {
     setText(nextText);

@@ -7,12 +7,23 @@ import { IconButton } from './icon-button.tsx';
 import { SurfaceColorContext } from './surface.tsx';
 import { Text } from './text.tsx';
 
+interface SheetProps {
+  /** False for a route with the options of `useEditorOptions`, which Android does not present as a sheet. */
+  hasAndroidGrabber?: boolean;
+  children: ReactNode;
+}
+
 /** The root view of a route that is presented as a form sheet. */
-export function Sheet({ children }: { children: ReactNode }): ReactElement {
+export function Sheet({ hasAndroidGrabber = true, children }: SheetProps): ReactElement {
   const styles = useStyles();
+  const { isAndroid } = useTheme();
   return (
-    // Not collapsable: iOS resizes a scroll view that is a direct child of the sheet to the whole sheet.
+    // On iOS, react-native-screens resizes a scroll view to the whole sheet when it is a direct child of the screen or
+    // is reached through first children only. The two views that are not collapsable prevent both cases.
     <View collapsable={false} style={styles.sheet}>
+      <View collapsable={false} />
+      {/* The native sheet has a grabber on iOS only. */}
+      {isAndroid && hasAndroidGrabber && <View style={styles.grabber} />}
       <SurfaceColorContext value="surfaceRaised">{children}</SurfaceColorContext>
     </View>
   );
@@ -29,12 +40,9 @@ interface SheetHeaderProps {
 export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isAndroid } = useTheme();
   const navigation = useNavigation();
   return (
     <>
-      {/* The native sheet has a grabber on iOS only. */}
-      {isAndroid && <View style={styles.grabber} />}
       {title && (
         <View style={styles.titles}>
           <Text role="heading" variant={subtitle ? 'bodyStrong' : 'sheetTitle'} align="center" numberOfLines={2}>

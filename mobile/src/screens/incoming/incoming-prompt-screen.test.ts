@@ -85,3 +85,24 @@ test('returns to unfinished input after Accept', async () => {
 
   expect(await findTextInput('Text or link')).toHaveDisplayValue('draft');
 });
+
+async function receiveOfferDuringRename() {
+  const { engine } = await renderScenario({ steps: [{ press: 'Settings' }, { press: 'Device name' }] });
+  await act(async () => engine.addPrompt(first));
+}
+
+test('shows a toast instead of the prompt while a dialog is open', async () => {
+  await receiveOfferDuringRename();
+
+  await findText('is waiting for your answer');
+
+  expect(screen.queryByText('wants to send', { exact: false })).toBeNull();
+});
+
+test('presents a deferred prompt when the dialog closes', async () => {
+  await receiveOfferDuringRename();
+
+  await pressControl('Cancel');
+
+  expect(await findText('wants to send')).toBeOnTheScreen();
+});

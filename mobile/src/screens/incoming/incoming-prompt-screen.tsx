@@ -30,12 +30,13 @@ export function IncomingPromptScreen({ navigation }: RootScreenProps<'IncomingPr
     else navigation.goBack();
   }, [shouldClose, navigation]);
 
-  // The Android back button, and a drag that dismisses the sheet, decline the prompt that is shown.
+  // Android's back button declines the prompt that is shown. A tap outside the sheet, which may have been meant for
+  // the screen below, dispatches POP instead, and `usePromptRoute` then presents the prompt again.
   const shownTransferId = withdrawnPrompt === null ? prompt?.transferId : undefined;
   useEffect(() => {
     if (shownTransferId === undefined) return;
     return navigation.addListener('beforeRemove', ({ data: { action } }) => {
-      if (action.type === 'GO_BACK' || action.type === 'POP') transfers.declinePrompt(shownTransferId);
+      if (action.type === 'GO_BACK') transfers.declinePrompt(shownTransferId);
     });
   }, [navigation, transfers, shownTransferId]);
 

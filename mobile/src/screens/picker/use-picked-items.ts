@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useAdapters } from '../../app-context.tsx';
+import { usePromptDeferral } from '../../hooks/use-prompt-deferral.ts';
 import { openSystemPicker, type PickedItem, type SystemPickerType } from './picked-items.ts';
 
 export interface PickedItems {
@@ -15,6 +16,7 @@ export function usePickedItems(): PickedItems {
   const { pickers, haptics } = useAdapters();
   const [items, setItems] = useState<PickedItem[]>([]);
   const [isPicking, setIsPicking] = useState(false);
+  usePromptDeferral(isPicking);
 
   return {
     items,

@@ -53,7 +53,7 @@ export function ComposeTextScreen({ navigation, route }: RootScreenProps<'Compos
   }
 
   return (
-    <Sheet>
+    <Sheet hasAndroidGrabber={false}>
       <TargetsHeader peerIds={peerIds} />
       <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.body}>
         <ScrollColumn hasBottomInset>

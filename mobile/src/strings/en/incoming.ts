@@ -14,6 +14,10 @@ export const incomingStrings = {
   countdown: 'Declines automatically in {{seconds}} s',
   accept: 'Accept',
   decline: 'Decline',
+  deferred: {
+    title: '{{name}} is waiting for your answer',
+    message: 'Finish here within a minute to see its request.',
+  },
   withdrawn: {
     title: 'Request withdrawn',
     message: '{{name}} canceled or lost its connection before you answered. Nothing was received.',
