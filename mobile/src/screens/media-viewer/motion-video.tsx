@@ -24,9 +24,12 @@ export function MotionVideo({ uri, size, isPlaying, onEnd, onError }: MotionVide
   useEventListener(player, 'playToEnd', onEnd);
 
   useEffect(() => {
-    if (!isPlaying) return player.pause();
-    player.replay();
-    player.play();
+    if (isPlaying) {
+      player.replay();
+      player.play();
+    } else {
+      player.pause();
+    }
   }, [isPlaying, player]);
 
   const fadeStyle = useAnimatedStyle(() => ({
