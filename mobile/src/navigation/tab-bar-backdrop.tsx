@@ -6,15 +6,17 @@ import { useTheme } from '../theme/index.ts';
 
 /** Fades the content that scrolls under the floating tab bar, so that it does not collide with the home indicator. */
 export function TabBarBackdrop(): ReactElement {
-  const { colors, spacing } = useTheme();
+  const { colors, sizes, spacing } = useTheme();
   const height = useTabBarInset() + spacing.lg;
+  // The fade ends at the middle of the capsule, so no row shows below it.
+  const fadeHeight = spacing.lg + sizes.tabBarHeight / 2;
   return (
     <View aria-hidden style={styles.backdrop}>
       <Svg width="100%" height={height}>
         <Defs>
           <LinearGradient id="tabBarBackdrop" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={colors.background} stopOpacity={0} />
-            <Stop offset="0.8" stopColor={colors.background} stopOpacity={0.96} />
+            <Stop offset={fadeHeight / height} stopColor={colors.background} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height={height} fill="url(#tabBarBackdrop)" />

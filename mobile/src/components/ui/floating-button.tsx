@@ -3,7 +3,7 @@ import Animated, { SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { createStyles, useTheme } from '../../theme/index.ts';
 import { Icon, type IconName } from './icon.tsx';
 import { TouchableSurface } from './surface.tsx';
-import { useTabBarInset } from './tab-scroll-view.tsx';
+import { useTabBarInset } from './tab-layout.tsx';
 import { Text } from './text.tsx';
 
 interface FloatingButtonProps {

@@ -30,7 +30,7 @@ export * from './sheet.tsx';
 export * from './spinner.tsx';
 export * from './surface.tsx';
 export * from './switch-row.tsx';
-export * from './tab-scroll-view.tsx';
+export * from './tab-layout.tsx';
 export * from './text-button.tsx';
 export * from './text-field.tsx';
 export * from './text.tsx';

@@ -9,7 +9,7 @@ import {
   LoadingState,
   ScreenHeader,
   SearchField,
-  TabScrollView,
+  TabPlaceholder,
   Text,
   useTabBarInset,
   useTabScrollProps,
@@ -34,19 +34,7 @@ function loadGroups(inbox: InboxService): Promise<InboxGroup[]> {
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: groups, hasFailed, reload } = useInboxQuery(loadGroups);
-  if (groups?.length) return <InboxList groups={groups} />;
-  return (
-    <TabScrollView>
-      <ScreenHeader />
-      {hasFailed && <LoadFailure onRetry={reload} />}
-      {!groups && !hasFailed && <LoadingState label={t('inbox.loading')} />}
-      {groups && <EmptyState artwork="inbox" title={t('inbox.empty.title')} message={t('inbox.empty.message')} />}
-    </TabScrollView>
-  );
-}
-
-function InboxList({ groups }: { groups: InboxGroup[] }): ReactElement {
-  const { t } = useTranslation();
+  const hasGroups = groups !== undefined && groups.length > 0;
   const styles = useStyles();
   const columnCount = getGridColumnCount(useWindowDimensions().width);
   const selection = useInboxSelection();
@@ -56,7 +44,7 @@ function InboxList({ groups }: { groups: InboxGroup[] }): ReactElement {
   const search = useInboxSearch(query);
   const groupRows = useMemo(
     () =>
-      groups.map((group): InboxRow => ({
+      (groups ?? []).map((group): InboxRow => ({
         type: group.text === null ? 'fileGroup' : 'textGroup',
         key: group.id,
         group,
@@ -81,6 +69,27 @@ function InboxList({ groups }: { groups: InboxGroup[] }): ReactElement {
     return <FileGroupSection group={row.group} columnCount={columnCount} selection={selection} />;
   }
 
+  function renderEmptyState(): ReactElement {
+    if (!hasGroups) {
+      return (
+        <TabPlaceholder>
+          {hasFailed && <LoadFailure onRetry={reload} />}
+          {!groups && !hasFailed && <LoadingState label={t('inbox.loading')} />}
+          {groups && <EmptyState artwork="inbox" title={t('inbox.empty.title')} message={t('inbox.empty.message')} />}
+        </TabPlaceholder>
+      );
+    }
+    if (search.hasFailed) return <LoadFailure onRetry={search.reload} />;
+    return (
+      <EmptyState
+        icon="search"
+        title={t('inbox.noResults.title')}
+        message={t('inbox.noResults.message')}
+        style={styles.noResults}
+      />
+    );
+  }
+
   return (
     <>
       <FlashList<InboxRow>
@@ -92,31 +101,22 @@ function InboxList({ groups }: { groups: InboxGroup[] }): ReactElement {
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
-          <View style={styles.header}>
-            <SearchField value={query} onChangeText={setQuery} placeholder={t('inbox.search')} />
-            <GalleryAccessBanner />
-            {search.isTruncated && (
-              <Text variant="secondary" color="textSecondary">
-                {t('inbox.resultLimit', { count: rows.length })}
-              </Text>
-            )}
-          </View>
+          hasGroups ? (
+            <View style={styles.header}>
+              <SearchField value={query} onChangeText={setQuery} placeholder={t('inbox.search')} />
+              <GalleryAccessBanner />
+              {search.isTruncated && (
+                <Text variant="secondary" color="textSecondary">
+                  {t('inbox.resultLimit', { count: rows.length })}
+                </Text>
+              )}
+            </View>
+          ) : null
         }
-        ListEmptyComponent={
-          search.hasFailed ? (
-            <LoadFailure onRetry={search.reload} />
-          ) : (
-            <EmptyState
-              icon="search"
-              title={t('inbox.noResults.title')}
-              message={t('inbox.noResults.message')}
-              style={styles.noResults}
-            />
-          )
-        }
+        ListEmptyComponent={renderEmptyState()}
       />
-      <ScreenHeader right={<SelectButton selection={selection} />} />
-      {selection.isActive && (
+      <ScreenHeader right={hasGroups && <SelectButton selection={selection} />} />
+      {hasGroups && selection.isActive && (
         <SelectionBar
           selection={selection}
           baseDirectoryPath={search.rows ? undefined : ''}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormGroup, FormRow, TabScrollView, useColumnStyle } from '../../components/ui/index.ts';
+import { ScrollView } from 'react-native';
+import { FormGroup, FormRow, useColumnStyle, useTabScrollProps } from '../../components/ui/index.ts';
 import { useRootNavigation } from '../../navigation/routes.ts';
 import { AccountGroup } from './account-group.tsx';
 import { IdentityGroup } from './identity-group.tsx';
@@ -12,8 +13,9 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const columnStyle = useColumnStyle();
+  const { contentContainerStyle, ...scrollProps } = useTabScrollProps();
   return (
-    <TabScrollView contentStyle={columnStyle}>
+    <ScrollView {...scrollProps} contentContainerStyle={[columnStyle, contentContainerStyle]}>
       <IdentityGroup />
       <ReceivingGroup />
       <TrustedDevicesGroup />
@@ -28,6 +30,6 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('About')}
         />
       </FormGroup>
-    </TabScrollView>
+    </ScrollView>
   );
 }

@@ -2,7 +2,7 @@ import { isFinishedState } from '@crosslane/core';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, SegmentedControl, TabScrollView, useTabScrollProps } from '../../components/ui/index.ts';
+import { Button, EmptyState, SegmentedControl, TabPlaceholder, useTabScrollProps } from '../../components/ui/index.ts';
 import { useRootNavigation } from '../../navigation/routes.ts';
 import { useTransfer, useTransferHistory } from '../../stores/hooks.ts';
 import { createStyles } from '../../theme/index.ts';
@@ -14,29 +14,11 @@ import { TransferRow } from './transfer-row.tsx';
 export function TransfersScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useRootNavigation();
   const scrollProps = useTabScrollProps();
   const history = useTransferHistory();
   const [filter, setFilter] = useState<TransferFilter>('all');
   const rows = useMemo(() => buildTransferList([...history.values()], filter), [history, filter]);
-
-  if (history.size === 0) {
-    return (
-      <TabScrollView>
-        <EmptyState
-          artwork="transfers"
-          title={t('transfers.empty.all.title')}
-          message={t('transfers.empty.all.message')}
-        >
-          <Button
-            label={t('transfers.findDevices')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'NearbyTab' })}
-          />
-        </EmptyState>
-      </TabScrollView>
-    );
-  }
-
+  const hasHistory = history.size > 0;
   const segments = TRANSFER_FILTERS.map((value) => ({ value, label: t(`transfers.filters.${value}`) }));
   return (
     <FlashList
@@ -46,17 +28,35 @@ export function TransfersScreen(): ReactElement {
       getItemType={(row) => row.type}
       renderItem={renderRow}
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<SegmentedControl segments={segments} value={filter} onChange={setFilter} />}
+      ListHeaderComponent={
+        hasHistory ? <SegmentedControl segments={segments} value={filter} onChange={setFilter} /> : null
+      }
       ListHeaderComponentStyle={styles.filters}
       ListEmptyComponent={
-        <EmptyState
-          artwork="transfers"
-          title={t(`transfers.empty.${filter}.title`)}
-          message={t(`transfers.empty.${filter}.message`)}
-          style={styles.emptyFilter}
-        />
+        hasHistory ? (
+          <EmptyState
+            artwork="transfers"
+            title={t(`transfers.empty.${filter}.title`)}
+            message={t(`transfers.empty.${filter}.message`)}
+            style={styles.emptyFilter}
+          />
+        ) : (
+          <EmptyHistory />
+        )
       }
     />
+  );
+}
+
+function EmptyHistory(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <TabPlaceholder>
+      <EmptyState artwork="transfers" title={t('transfers.empty.all.title')} message={t('transfers.empty.all.message')}>
+        <Button label={t('transfers.findDevices')} onPress={() => navigation.popTo('Tabs', { screen: 'NearbyTab' })} />
+      </EmptyState>
+    </TabPlaceholder>
   );
 }
 

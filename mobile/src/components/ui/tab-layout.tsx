@@ -1,7 +1,9 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { Platform, ScrollView, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/index.ts';
+
+const PLACEHOLDER_HEIGHT_FRACTION = 0.64;
 
 /** Returns the distance from the bottom of the window to the top of the tab bar, which overlays every tab. */
 export function useTabBarInset(): number {
@@ -31,20 +33,8 @@ export function useTabScrollProps(extraBottomPadding = 0): TabScrollProps {
   );
 }
 
-/** iOS adds the header's inset to the content height, so content of the full height would overflow by that inset. */
-const FILL_STYLE: ViewStyle = Platform.OS === 'ios' ? { minHeight: '78%' } : { flexGrow: 1 };
-
-interface TabScrollViewProps {
-  children: ReactNode;
-  contentStyle?: StyleProp<ViewStyle>;
-}
-
-/** The root of a tab that shows a form or an empty state. */
-export function TabScrollView({ children, contentStyle }: TabScrollViewProps): ReactElement {
-  const { contentContainerStyle, ...scrollProps } = useTabScrollProps();
-  return (
-    <ScrollView {...scrollProps} contentContainerStyle={[FILL_STYLE, contentContainerStyle, contentStyle]}>
-      {children}
-    </ScrollView>
-  );
+/** Centres the loading, empty or failed state of a tab's list between the large title and the tab bar. */
+export function TabPlaceholder({ children }: { children: ReactNode }): ReactElement {
+  const minHeight = useWindowDimensions().height * PLACEHOLDER_HEIGHT_FRACTION;
+  return <View style={{ minHeight }}>{children}</View>;
 }
