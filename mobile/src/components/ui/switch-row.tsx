@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
 import { useTheme } from '../../theme/index.ts';
 import { FormRow } from './form-row.tsx';
+import { MaterialSwitch } from './material-switch.tsx';
 
 interface SwitchRowProps {
   title: string;
@@ -12,21 +13,22 @@ interface SwitchRowProps {
 
 export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps): ReactElement {
   const { colors, isAndroid, spacing } = useTheme();
-  const androidThumbColor = value ? colors.onAccent : colors.outline;
   return (
     <FormRow
       title={title}
       subtitle={subtitle}
       trailing={
-        <Switch
-          accessible
-          aria-label={title}
-          value={value}
-          onValueChange={onChange}
-          hitSlop={spacing.sm}
-          trackColor={{ true: colors.accent, false: colors.separator }}
-          thumbColor={isAndroid ? androidThumbColor : undefined}
-        />
+        isAndroid ? (
+          <MaterialSwitch label={title} value={value} onChange={onChange} />
+        ) : (
+          <Switch
+            aria-label={title}
+            value={value}
+            onValueChange={onChange}
+            hitSlop={spacing.sm}
+            trackColor={{ true: colors.accent, false: colors.separator }}
+          />
+        )
       }
     />
   );
