@@ -1,9 +1,24 @@
-import { EngineError, type AccountService, type AccountState, type LinkedDevice } from '@crosslane/core';
+import {
+  EngineError,
+  type AccountService,
+  type AccountState,
+  type DeviceSummary,
+  type LinkedDevice,
+} from '@crosslane/core';
 import { z } from 'zod';
 import { SAMPLE_SIGN_IN_CODE, SAMPLE_USER_ID, SIGNED_IN_ACCOUNT, SIGNED_OUT_ACCOUNT } from '../sample-data/account.ts';
 import type { ObservableValue } from './observable-value.ts';
 
-export function createFakeAccountService(state: ObservableValue<AccountState>): AccountService {
+/** Sample data is the same for both platforms, so its record of the local device needs the actual one. */
+export function applyLocalPlatform(state: AccountState, { id, platform }: DeviceSummary): AccountState {
+  const devices = state.devices?.map((device) => (device.deviceId === id ? { ...device, platform } : device));
+  return { ...state, devices: devices ?? null };
+}
+
+export function createFakeAccountService(
+  state: ObservableValue<AccountState>,
+  localDevice: DeviceSummary,
+): AccountService {
   function setSession(session: AccountState): void {
     const { serverUrl, isCustomServer } = state.get();
     state.set({ ...session, serverUrl, isCustomServer });
@@ -14,7 +29,7 @@ export function createFakeAccountService(state: ObservableValue<AccountState>): 
   }
 
   return {
-    getAccountState: state.get,
+    getAccountState: () => applyLocalPlatform(state.get(), localDevice),
     async setServerUrl(serverUrl) {
       if (serverUrl === null) return state.set(SIGNED_OUT_ACCOUNT);
       if (!z.httpUrl().safeParse(serverUrl.trim()).success) {

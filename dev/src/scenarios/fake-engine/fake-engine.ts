@@ -15,7 +15,7 @@ import { EventEmitter } from 'eventemitter3';
 import type { FakeEnvironment } from '../create-fakes.ts';
 import { SIGNED_OUT_ACCOUNT } from '../sample-data/account.ts';
 import { LOCAL_DEVICE } from '../sample-data/devices.ts';
-import { createFakeAccountService } from './fake-account.ts';
+import { applyLocalPlatform, createFakeAccountService } from './fake-account.ts';
 import { createFakeInbox, type FakeInboxControls, type FakeInboxState } from './fake-inbox.ts';
 import { createFakePeerService } from './fake-peers.ts';
 import { createFakeTransfers, type FakeTransferControls, type FakeTransfersState } from './fake-transfers.ts';
@@ -55,7 +55,7 @@ export function createFakeEngine(state: Partial<FakeEngineState>, environment: F
     events.emit('networkChanged', value),
   );
   const account = createObservableValue({ ...SIGNED_OUT_ACCOUNT, ...state.account }, (value) =>
-    events.emit('accountChanged', value),
+    events.emit('accountChanged', applyLocalPlatform(value, device)),
   );
   const peers = createObservableValue(state.peers ?? [], (value) => events.emit('peersChanged', value));
   const transfers = createFakeTransfers(state, events, peers.get, environment.getSampleMediaUri);
@@ -67,7 +67,7 @@ export function createFakeEngine(state: Partial<FakeEngineState>, environment: F
     transfers: transfers.service,
     inbox: inbox.service,
     peers: createFakePeerService(peers),
-    account: createFakeAccountService(account),
+    account: createFakeAccountService(account, device),
     settings: {
       getSettings: settings.get,
       async updateSettings(changes) {
