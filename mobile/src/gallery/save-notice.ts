@@ -11,7 +11,7 @@ const PROBLEM_OUTCOMES = [
 ] as const;
 const PROBLEM_TOAST_OPTIONS = { duration: 10_000, closeButton: true };
 
-export interface SaveNotice {
+interface SaveNotice {
   tone: 'success' | 'warning' | 'error';
   title: string;
   description: string | undefined;

@@ -13,7 +13,7 @@ import { useErrorMessage } from './use-error-message.ts';
 import { useRunAction } from './use-run-action.ts';
 
 /** Actions on received files. Each reports its own failures to the user. */
-export interface FileActions {
+interface FileActions {
   /** Opens the Media Viewer, the Archive Viewer or another app. */
   openEntry: (entry: InboxEntry) => void;
   openInOtherApp: (entry: InboxEntry) => void;

@@ -36,7 +36,7 @@ export function useInboxQuery<Data>(load: InboxLoader<Data>, groupId?: string): 
     let isStale = false;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    async function runQuery(cooldownMs: number): Promise<void> {
+    async function runQuery(throttleMs: number): Promise<void> {
       isBusy = true;
       isStale = false;
       const nextResult = await load(engine.inbox).then(
@@ -51,7 +51,7 @@ export function useInboxQuery<Data>(load: InboxLoader<Data>, groupId?: string): 
       timer = setTimeout(() => {
         isBusy = false;
         if (isStale) void runQuery(MIN_RELOAD_INTERVAL_MS);
-      }, cooldownMs);
+      }, throttleMs);
     }
 
     void runQuery(0);

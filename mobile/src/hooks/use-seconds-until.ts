@@ -6,7 +6,11 @@ const POLL_INTERVAL_MS = 250;
 export function useSecondsUntil(deadline: number | null): number {
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const timer = deadline === null ? undefined : setInterval(onChange, POLL_INTERVAL_MS);
+      if (deadline === null) return () => undefined;
+      const timer = setInterval(() => {
+        if (Date.now() >= deadline) clearInterval(timer);
+        onChange();
+      }, POLL_INTERVAL_MS);
       return () => clearInterval(timer);
     },
     [deadline],

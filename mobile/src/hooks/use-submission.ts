@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAdapters } from '../app-context.tsx';
 import { useErrorMessage } from './use-error-message.ts';
 
-export interface Submission {
+interface Submission {
   isSubmitting: boolean;
   /** User-visible text of the last failure. */
   error: string | null;

@@ -43,7 +43,7 @@ export type RootStackParamList = {
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
-export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 
 /** Returns the screen's navigation object, typed for the root stack, which handles the actions of nested screens. */
 export function useRootNavigation(): RootNavigation {

@@ -8,7 +8,7 @@ import { useRunAction } from '../hooks/use-run-action.ts';
 /** The items that changed after their list was loaded. The map is mutated, since copying it grows with the list. */
 export type ItemChangeStore = StoreApi<{ itemsById: Map<string, TransferItem> }>;
 
-export interface TransferItemList {
+interface TransferItemList {
   transferId: string;
   /** The transfer's state when `items` was loaded. Each state change loads them again. */
   state: TransferState;

@@ -3,7 +3,7 @@ import { getProgress, isFinishedState, type Transfer } from '@crosslane/core';
 /** A transfer keeps one speed sample per step of its progress, which bounds their number. */
 const SPEED_SAMPLE_STEP_COUNT = 50;
 
-export interface OngoingTransfer {
+interface OngoingTransfer {
   transfer: Transfer;
   /** Bytes per second, oldest first. The last sample is the current speed. */
   speedSamples: readonly number[];

@@ -20,8 +20,6 @@ export const SPACING = {
 };
 
 const COMMON_RADII = {
-  small: 8,
-  medium: 12,
   large: 16,
   full: 999,
   dialog: 28,

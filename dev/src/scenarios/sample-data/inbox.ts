@@ -5,7 +5,7 @@ import { DEFAULT_FILE_SIZE, getMimeType, getSampleFileName } from './files.ts';
 import { createSampleId, createSequentialId } from './ids.ts';
 import { MINUTE_MS } from './units.ts';
 
-export const DEFAULT_GROUP_ID = createSampleId(3);
+const DEFAULT_GROUP_ID = createSampleId(3);
 
 export function createGroup(overrides: Partial<InboxGroup> = {}): InboxGroup {
   return {

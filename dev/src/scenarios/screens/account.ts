@@ -1,4 +1,5 @@
 import { EngineError, type EngineErrorCode } from '@crosslane/core';
+import { neverSettle } from '../never-settle.ts';
 import { SAMPLE_EMAIL, SAMPLE_LINKED_DEVICES, SIGNED_IN_ACCOUNT } from '../sample-data/account.ts';
 import type { Scenario, ScenarioStep } from '../scenario.ts';
 
@@ -75,7 +76,7 @@ export const accountScenarios: Scenario[] = [
     state: 'loading',
     engine: () => DEVICES_NOT_LOADED,
     prepare({ engine }) {
-      engine.account.refreshDevices = () => new Promise(() => undefined);
+      engine.account.refreshDevices = neverSettle;
     },
     steps: [OPEN_REMOTE],
     expectedText: 'Loading your devices',

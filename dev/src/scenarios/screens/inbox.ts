@@ -15,7 +15,7 @@ type InboxContent = Pick<FakeEngineState, 'groups' | 'entries'>;
 
 const screen = 'inbox';
 
-export function createSampleGroups(): InboxContent[] {
+function createSampleGroups(): InboxContent[] {
   return [
     createReceivedGroup({}, TRIP_FILES),
     createReceivedGroup({ sender: MACBOOK, receivedAt: Date.now() - DAY_MS }, [

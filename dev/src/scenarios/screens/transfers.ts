@@ -15,7 +15,7 @@ import type { Scenario, ScenarioStep } from '../scenario.ts';
 
 const screen = 'transfers';
 
-export function createSampleHistory(): Transfer[] {
+function createSampleHistory(): Transfer[] {
   const now = Date.now();
   const batch = { direction: 'out', state: 'active', batchId: 'batch', totalBytes: 1.24 * GB } as const;
   return [

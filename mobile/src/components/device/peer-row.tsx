@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatPercent } from '../../format/counts.ts';
 import { formatTimeAgo } from '../../format/dates.ts';
-import { joinDetails } from '../../format/details.ts';
+import { joinDetails, joinLabels } from '../../format/details.ts';
 import { useActivePeerTransfer } from '../../stores/hooks.ts';
 import { createStyles } from '../../theme/index.ts';
 import { Badge, Checkbox, Icon, Separator, Touchable } from '../ui/index.ts';
@@ -37,7 +37,7 @@ export const PeerRow = memo(function PeerRow({
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={[name, status.label, routeLabel, routeLabel && t('device.online')].filter(Boolean).join(', ')}
+        aria-label={joinLabels(name, status.label, routeLabel, routeLabel && t('device.online'))}
         onPress={() => onPress(peer)}
         style={styles.button}
       >

@@ -1,6 +1,7 @@
 import { toDisplayText } from '@crosslane/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinLabels } from '../../format/details.ts';
 import { createStyles, type ColorName } from '../../theme/index.ts';
 import { CheckboxMark, Separator, Text, Touchable, type CheckboxValue } from '../ui/index.ts';
 
@@ -25,7 +26,7 @@ export function FileRow(props: FileRowProps): ReactElement {
   const name = toDisplayText(props.name);
   const rowProps = {
     testID: 'file-row',
-    'aria-label': [name, detail, props.trailingLabel].filter(Boolean).join(', '),
+    'aria-label': joinLabels(name, detail, props.trailingLabel),
     style: styles.row,
   };
   const content = (

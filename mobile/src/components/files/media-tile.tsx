@@ -2,6 +2,7 @@ import type { MediaType } from '@crosslane/core/motion-photo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { joinLabels } from '../../format/details.ts';
 import { formatClockDuration } from '../../format/durations.ts';
 import { createStyles } from '../../theme/index.ts';
 import { MediaBadges } from '../media/media-badges.tsx';
@@ -46,9 +47,7 @@ export function MediaTile({
     <Touchable
       testID="media-tile"
       role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-label={[label, isLive && t('media.live'), durationMs !== null && formatClockDuration(durationMs)]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinLabels(label, isLive && t('media.live'), durationMs !== null && formatClockDuration(durationMs))}
       aria-checked={isSelected}
       {...touchableProps}
     >

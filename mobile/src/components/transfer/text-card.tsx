@@ -2,8 +2,8 @@ import { toMultilineDisplayText, truncateUtf8 } from '@crosslane/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { toast } from 'sonner-native';
 import { useAdapters } from '../../app-context.tsx';
+import { useCopyText } from '../../hooks/use-copy-text.ts';
 import { useRunAction } from '../../hooks/use-run-action.ts';
 import { createStyles } from '../../theme/index.ts';
 import { Button, IconLabel, Text } from '../ui/index.ts';
@@ -17,17 +17,13 @@ const MAX_EXCERPT_LINES = 6;
 export function TextCard({ text, style }: { text: string; style?: StyleProp<ViewStyle> }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { clipboard, links } = useAdapters();
+  const { links } = useAdapters();
+  const copyText = useCopyText();
   const runAction = useRunAction();
   const [isExpanded, setIsExpanded] = useState(false);
   const excerpt = truncateUtf8(text, MAX_EXCERPT_BYTES).split('\n', MAX_EXCERPT_LINES).join('\n');
   const isLong = excerpt !== text;
   const url = findWebUrl(text);
-
-  async function copyText(): Promise<void> {
-    await clipboard.setText(text);
-    toast.success(t('common.copied'));
-  }
 
   return (
     <View style={[styles.card, style]}>
@@ -40,7 +36,7 @@ export function TextCard({ text, style }: { text: string; style?: StyleProp<View
             size="medium"
             icon="copy"
             label={t('common.copy')}
-            onPress={() => runAction(copyText)}
+            onPress={() => copyText(text)}
           />
           {url && (
             <Button

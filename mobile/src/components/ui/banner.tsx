@@ -12,7 +12,7 @@ const TONES = {
   success: { background: 'successContainer', color: 'success', defaultIcon: 'checkCircle' },
 } as const;
 
-export interface BannerProps {
+interface BannerProps {
   tone?: keyof typeof TONES;
   title: string;
   message?: string;

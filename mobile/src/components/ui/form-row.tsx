@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinLabels } from '../../format/details.ts';
 import { useIsLargeText } from '../../hooks/use-is-large-text.ts';
 import { createStyles, type ColorName } from '../../theme/index.ts';
 import { Icon, type IconName } from './icon.tsx';
@@ -65,7 +66,7 @@ export function FormRow({
     <Touchable
       role={isChecked === undefined ? 'button' : 'radio'}
       aria-checked={isChecked}
-      aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
+      aria-label={joinLabels(title, value, subtitle)}
       onPress={() => onPress()}
       style={styles.row}
     >

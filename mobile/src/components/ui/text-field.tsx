@@ -5,7 +5,7 @@ import { FieldError } from './field-error.tsx';
 import { useSurfaceColor } from './surface.tsx';
 import { MAX_FONT_SCALE, Text } from './text.tsx';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
   error?: string | null;
 }

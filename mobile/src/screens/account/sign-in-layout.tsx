@@ -6,7 +6,7 @@ import { ActionBar, Icon, Text, useColumnStyle, type IconName } from '../../comp
 import { createStyles, useTheme } from '../../theme/index.ts';
 
 /** The space between the focused field and the keyboard, which holds the field's error and the submit button. */
-const KEYBOARD_CLEARANCE = 150;
+const KEYBOARD_BOTTOM_OFFSET = 150;
 
 interface SignInLayoutProps {
   icon: IconName;
@@ -25,7 +25,7 @@ export function SignInLayout({ icon, title, message, submitButton, children }: S
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={KEYBOARD_BOTTOM_OFFSET}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[columnStyle, styles.gutter, styles.content]}
       >

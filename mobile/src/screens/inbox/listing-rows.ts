@@ -9,7 +9,7 @@ export type ListingRow =
   | { type: 'file'; key: string; item: InboxItem }
   | { type: 'media'; key: string; items: InboxItem[] };
 
-export interface GroupPreview {
+interface GroupPreview {
   gridRows: InboxItem[][];
   listRows: ListingRow[];
   isTruncated: boolean;

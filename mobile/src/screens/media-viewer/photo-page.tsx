@@ -32,14 +32,14 @@ export function PhotoPage(props: PhotoPageProps): ReactElement {
   const { viewport } = layout;
   const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
   const content = fitAspectRatio(aspectRatio, viewport);
-  const canMove = isActive && (item.pairedVideo !== null || item.file.kind === 'motion_photo');
-  const motion = useMotionPlayback(item, canMove);
+  const canPlayMotion = isActive && (item.pairedVideo !== null || item.file.kind === 'motion_photo');
+  const motion = useMotionPlayback(item, canPlayMotion);
 
   const zoom = useZoomGestures({ content, viewport, isZoomed, onZoomChange });
   const dismiss = useDismissGesture(!isZoomed, onDismiss);
   const singleTap = useTapGesture({ maxDistance: MAX_TAP_DISTANCE, runOnJS: true, onActivate: onTap });
   const longPress = useLongPressGesture({
-    enabled: canMove,
+    enabled: canPlayMotion,
     runOnJS: true,
     minDuration: PRESS_TO_PLAY_DELAY_MS,
     onActivate: motion.startPlayback,
@@ -77,7 +77,9 @@ export function PhotoPage(props: PhotoPageProps): ReactElement {
           )}
         </Animated.View>
       </PageSurface>
-      {canMove && hasControls && !isZoomed && <MotionControls playback={motion} content={content} layout={layout} />}
+      {canPlayMotion && hasControls && !isZoomed && (
+        <MotionControls playback={motion} content={content} layout={layout} />
+      )}
     </>
   );
 }

@@ -4,12 +4,12 @@ import type { MediaAsset, MediaLibrary } from '../../platform/media-library.ts';
 const PAGE_SIZE = 200;
 const BULK_PAGE_SIZE = 2_000;
 
-export interface AssetPages {
+interface AssetPages {
   assets: MediaAsset[];
   status: 'loading' | 'partial' | 'complete' | 'failed';
 }
 
-export interface AssetPager {
+interface AssetPager {
   store: StoreApi<AssetPages>;
   loadNextPage: () => Promise<void>;
   loadAllAssets: () => Promise<MediaAsset[]>;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useAdapters } from '../../app-context.tsx';
 import { Banner, Button, LoadingState } from '../../components/ui/index.ts';
+import { useOpenSettings } from '../../hooks/use-open-settings.ts';
 import { useRunAction } from '../../hooks/use-run-action.ts';
 import { createStyles } from '../../theme/index.ts';
 import { LibraryBrowser } from './library-browser.tsx';
@@ -19,7 +20,8 @@ interface PhotosTabProps {
 export function PhotosTab({ selection, notice, onOpenSystemPicker }: PhotosTabProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { mediaLibrary, links } = useAdapters();
+  const { mediaLibrary } = useAdapters();
+  const openSettings = useOpenSettings();
   const runAction = useRunAction();
   const [libraryRevision, reloadLibrary] = useReducer((revision: number) => revision + 1, 0);
   const {
@@ -56,7 +58,7 @@ export function PhotosTab({ selection, notice, onOpenSystemPicker }: PhotosTabPr
   if (access === 'denied') {
     return (
       <PickerMessage icon="lock" stringKey="photos.denied">
-        <Button label={t('common.openSettings')} onPress={() => runAction(() => links.openSettings('app'))} />
+        <Button label={t('common.openSettings')} onPress={() => openSettings('app')} />
         {systemPickerButton}
       </PickerMessage>
     );

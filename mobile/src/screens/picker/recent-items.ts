@@ -9,7 +9,7 @@ const MAX_ITEM_COUNT = 60;
 
 type RecentAdapters = Pick<AppAdapters, 'fileSystem' | 'sourceResolver'>;
 
-export interface RecentItem {
+interface RecentItem {
   item: DisplayItem<SourceFile>;
   transfer: Transfer;
 }

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
-import { useAdapters } from '../../app-context.tsx';
 import { FingerprintGroup } from '../../components/device/fingerprint-words.tsx';
 import { Button, FormGroup, ScrollColumn, Text } from '../../components/ui/index.ts';
-import { useRunAction } from '../../hooks/use-run-action.ts';
+import { useCopyText } from '../../hooks/use-copy-text.ts';
 import { useLocalDevice } from '../../stores/hooks.ts';
 import { createStyles } from '../../theme/index.ts';
 
@@ -16,14 +14,8 @@ function formatFingerprint(fingerprint: string): string {
 export function FingerprintScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { clipboard } = useAdapters();
-  const runAction = useRunAction();
+  const copyText = useCopyText();
   const { fingerprint } = useLocalDevice();
-
-  async function copyFingerprint(): Promise<void> {
-    await clipboard.setText(fingerprint);
-    toast.success(t('common.copied'));
-  }
 
   return (
     <ScrollColumn hasBottomInset>
@@ -41,7 +33,7 @@ export function FingerprintScreen(): ReactElement {
         label={t('settings.fingerprint.copy')}
         icon="copy"
         variant="secondary"
-        onPress={() => runAction(copyFingerprint)}
+        onPress={() => copyText(fingerprint)}
       />
     </ScrollColumn>
   );

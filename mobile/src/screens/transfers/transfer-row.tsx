@@ -10,7 +10,7 @@ import { useRetryLabel, useTransferStatus } from '../../components/transfer/use-
 import { Icon, Separator, Text, Touchable } from '../../components/ui/index.ts';
 import { formatPercent } from '../../format/counts.ts';
 import { formatTime } from '../../format/dates.ts';
-import { joinDetails } from '../../format/details.ts';
+import { joinDetails, joinLabels } from '../../format/details.ts';
 import { formatDuration } from '../../format/durations.ts';
 import { formatSpeed } from '../../format/sizes.ts';
 import { useIsLargeText } from '../../hooks/use-is-large-text.ts';
@@ -49,7 +49,7 @@ export function TransferRow({ transfer, isInBatch, hasSeparator, isSwiped, onRem
   return (
     <Touchable
       testID="transfer-row"
-      aria-label={[title, figure, ...statusParts].filter(Boolean).join(', ')}
+      aria-label={joinLabels(title, figure, ...statusParts)}
       accessibilityActions={onRemove && [{ name: 'remove', label: t('transfers.remove.action') }]}
       onAccessibilityAction={onRemove}
       disabled={isSwiped}

@@ -9,7 +9,6 @@ export const fileStrings = {
     photo: 'Photo',
     video: 'Video',
     archive: '{{extension}} archive',
-    directory: 'Folder',
     emptyDirectory: 'Empty folder',
     text: 'Text',
   },
