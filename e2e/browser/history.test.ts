@@ -10,10 +10,10 @@ const SENT = 'To Pixel 9, Completed';
 const RECEIVED = 'From Pixel 9, Completed';
 const DECLINED = 'From Pixel 9, Declined';
 
-/** Returns the peer and the state of each row. */
+/** Returns the peer and the state of each row, whose label is "peer, time, state, details". */
 async function listRows(page: Page) {
   const labels = await page.getByTestId('transfer-row').evaluateAll((rows) => rows.map((row) => row.ariaLabel!));
-  return new Set(labels.map((label) => label.split(', ', 2).join(', ')));
+  return new Set(labels.map((label) => label.split(', ')).map(([peer, , state]) => `${peer}, ${state}`));
 }
 
 test('each filter lists only its transfers', async () => {
@@ -41,7 +41,7 @@ test('removing a transfer from the history keeps its files', async () => {
   await receiveFiles(app, [writeRandomFile('notes.pdf')]);
   await pressControl(app.page, 'Transfers');
 
-  await swipeControlLeft(app.page, RECEIVED);
+  await swipeControlLeft(app.page, 'From Pixel 9');
   await pressControls(app.page, 'Remove from history', 'Remove');
 
   await waitForText(app.page, 'No transfers yet');
@@ -56,6 +56,6 @@ test('the history and the Inbox survive a restart', async () => {
 
   await app.page.reload();
 
-  await pressControls(app.page, 'Transfers', RECEIVED, 'Back', 'Inbox');
+  await pressControls(app.page, 'Transfers', 'From Pixel 9', 'Back', 'Inbox');
   await waitForText(app.page, 'notes.pdf');
 });
