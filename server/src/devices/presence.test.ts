@@ -1,9 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { queryDatabase } from '@crosslane/dev/backend/databases.ts';
-import { expect, test } from 'vitest';
-import { signInDevice } from '../testing/api-client.ts';
+import { Client, Pool } from 'pg';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createDatabase } from '../database/database.ts';
+import { getSha256 } from '../secrets.ts';
+import { sendRequest, signInDevice } from '../testing/api-client.ts';
 import { startSecondInstance, startSharedBackend } from '../testing/backends.ts';
 import { connectDevice, connectDevicePair } from '../testing/socket-client.ts';
+import { recordConnect } from './presence.ts';
 
+const NO_ACTIVE_TRANSACTION_CODE = '25P01';
 const POLL_OPTIONS = { timeout: 10_000 };
 const backend = await startSharedBackend();
 
@@ -39,4 +45,35 @@ test('a device stays online while one of its two connections remains', async () 
 
   const observer = await connectDevice(backend, first, { isReceiving: false });
   expect(observer.isDeviceOnline(first.deviceId)).toBe(true);
+});
+
+test('a device that disconnects during a database failure appears offline after it', async () => {
+  const [device, observer] = await connectDevicePair(backend);
+  await queryDatabase(
+    backend.databaseUrl,
+    `ALTER TABLE devices ADD CONSTRAINT failing_update CHECK (device_id <> '${device.deviceId}') NOT VALID`,
+  );
+
+  device.socket.close();
+  await vi.waitUntil(() => backend.logLines.some((line) => line.includes('failing_update')), POLL_OPTIONS);
+  await queryDatabase(backend.databaseUrl, 'ALTER TABLE devices DROP CONSTRAINT failing_update');
+
+  await expect.poll(() => observer.isDeviceOnline(device.deviceId), POLL_OPTIONS).toBe(false);
+});
+
+test('a query timeout leaves no open transaction in the pool', async () => {
+  const tokenHash = getSha256((await signInDevice(backend)).sessionToken);
+  const { instanceId } = (await sendRequest(backend, 'GET /health')).body;
+  const pool = new Pool({ connectionString: backend.databaseUrl, max: 1, query_timeout: 200 });
+  onTestFinished(() => pool.end());
+  const lockHolder = new Client(backend.databaseUrl);
+  await lockHolder.connect();
+  await lockHolder.query('BEGIN; LOCK TABLE devices');
+
+  const attempt = recordConnect(createDatabase(pool), randomUUID(), { instanceId, tokenHash, isReceiving: true });
+  await expect(attempt).rejects.toThrow('timeout');
+  await lockHolder.end();
+
+  const savepoint = pool.query({ text: 'SAVEPOINT probe', query_timeout: POLL_OPTIONS.timeout });
+  await expect(savepoint).rejects.toMatchObject({ code: NO_ACTIVE_TRANSACTION_CODE });
 });

@@ -1,6 +1,13 @@
+import { setTimeout } from 'node:timers/promises';
+import { sql } from 'kysely';
 import type { Session } from '../auth/sessions.ts';
 import { getDatabaseTime, type Database } from '../database/database.ts';
+import type { Services } from '../services.ts';
 import type { DeviceKey } from './devices.ts';
+
+/** The attempts span a minute. A longer outage expires the instance's lease, which deletes its presence rows. */
+const MAX_DISCONNECT_ATTEMPTS = 7;
+const DISCONNECT_RETRY_DELAY_MS = 1_000;
 
 export interface SignalingClient extends Session {
   instanceId: string;
@@ -8,33 +15,47 @@ export interface SignalingClient extends Session {
   isReceiving: boolean;
 }
 
-/** Returns false when the token has been revoked. */
-async function updateLastSeen(database: Database, tokenHash: string): Promise<boolean> {
-  const { numUpdatedRows } = await database
-    .updateTable('devices')
-    .set({ lastSeenAt: getDatabaseTime() })
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+/**
+ * Causes a `devices_changed` event. Returns false when the token was revoked after its authentication.
+ * It is one statement, because a transaction whose ROLLBACK also times out returns to the pool still open.
+ */
+export async function recordConnect(
+  database: Database,
+  connectionId: string,
+  { instanceId, isReceiving, tokenHash }: SignalingClient,
+): Promise<boolean> {
+  const { rows } = await sql`
+    WITH device AS (
+      UPDATE devices SET last_seen_at = now() WHERE token_hash = ${tokenHash} RETURNING user_id, device_id
+    ), insertion AS (
+      INSERT INTO presence (connection_id, instance_id, user_id, device_id)
+      SELECT ${connectionId}::uuid, ${instanceId}::uuid, user_id, device_id FROM device WHERE ${isReceiving}
+    )
+    SELECT device_id FROM device
+  `.execute(database);
+  return rows.length > 0;
 }
 
-/** Causes a `devices_changed` event. Returns false when the token was revoked after its authentication. */
-export function recordConnect(database: Database, connectionId: string, client: SignalingClient): Promise<boolean> {
-  const { userId, deviceId, instanceId } = client;
-  return database.transaction().execute(async (transaction) => {
-    const isLinked = await updateLastSeen(transaction, client.tokenHash);
-    if (isLinked && client.isReceiving) {
-      await transaction.insertInto('presence').values({ connectionId, instanceId, userId, deviceId }).execute();
+/** Retries, because a remaining row keeps its device online for as long as the instance runs. */
+export async function recordDisconnect(
+  { database, logger }: Services,
+  connectionId: string,
+  { tokenHash }: SignalingClient,
+): Promise<void> {
+  for (let attemptIndex = 0; attemptIndex < MAX_DISCONNECT_ATTEMPTS; attemptIndex++) {
+    try {
+      await database
+        .updateTable('devices')
+        .set({ lastSeenAt: getDatabaseTime() })
+        .where('tokenHash', '=', tokenHash)
+        .execute();
+      await database.deleteFrom('presence').where('connectionId', '=', connectionId).execute();
+      return;
+    } catch (error) {
+      logger.warn({ err: error }, 'presence deletion failed');
+      await setTimeout(DISCONNECT_RETRY_DELAY_MS * 2 ** attemptIndex, undefined, { ref: false });
     }
-    return isLinked;
-  });
-}
-
-export function recordDisconnect(database: Database, connectionId: string, client: SignalingClient): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    await updateLastSeen(transaction, client.tokenHash);
-    await transaction.deleteFrom('presence').where('connectionId', '=', connectionId).execute();
-  });
+  }
 }
 
 /** Returns the device's newest receiving connection. An older one may be half-open, or on a failed instance. */

@@ -20,6 +20,8 @@ export const CLOSE_CODES = {
 const IDLE_TIMEOUT_MS = 3 * SIGNALING_PING_INTERVAL_MS;
 /** How long a closing socket may take to answer the close frame. */
 const CLOSE_TIMEOUT_MS = 1_000;
+/** A socket is closed when this much waits to be written to it. */
+const MAX_BUFFERED_BYTES = 256 * 1024;
 
 export interface SignalingServices extends Services {
   relay: Relay;
@@ -59,7 +61,8 @@ export function openSignalingConnection(
   }
 
   function send(message: ServerMessage): void {
-    socket.send(JSON.stringify(message));
+    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) close(CLOSE_CODES.limitExceeded);
+    else socket.send(JSON.stringify(message));
   }
 
   function closeSocket(code: number): void {
@@ -74,13 +77,13 @@ export function openSignalingConnection(
   function close(code: number): void {
     if (isClosed) return;
     closeSocket(code);
-    enqueueTask(() => recordDisconnect(database, connectionId, client));
+    enqueueTask(() => recordDisconnect(services, connectionId, client));
   }
 
-  function handleData(data: Buffer): void {
+  function handleData(data: Buffer, isBinary: boolean): void {
     if (isClosed) return;
     idleTimer.refresh();
-    const message = parseJson(clientMessageSchema, data.toString());
+    const message = isBinary ? null : parseJson(clientMessageSchema, data.toString());
     if (!message) close(CLOSE_CODES.invalidMessage);
     else if (message.type === 'ping') send({ type: 'pong' });
     else enqueueTask(() => router.routeMessage(message));
@@ -88,9 +91,9 @@ export function openSignalingConnection(
 
   socket.on('error', () => close(CLOSE_CODES.invalidMessage));
   socket.on('close', () => close(CLOSE_CODES.goingAway));
-  socket.on('message', (data: Buffer) => {
+  socket.on('message', (data: Buffer, isBinary) => {
     messageLimiter.consume(client.tokenHash).then(
-      () => handleData(data),
+      () => handleData(data, isBinary),
       () => close(CLOSE_CODES.limitExceeded),
     );
   });

@@ -78,11 +78,12 @@ test('a message of the maximum size is delivered', async () => {
 test.each([
   ['an oversized message', 'x'.repeat(MAX_SIGNALING_MESSAGE_BYTES + 1), 1009],
   ['malformed JSON', '{', 1007],
+  ['a binary message', Buffer.from('{"type":"ping"}'), 1007],
   ['an unknown message type', '{"type":"unknown"}', 1007],
-])('%s closes the socket', async (_description, text, expectedCode) => {
+])('%s closes the socket', async (_description, data, expectedCode) => {
   const device = await connectNewDevice();
 
-  device.socket.send(text);
+  device.socket.send(data);
 
   expect(await device.closed).toBe(expectedCode);
 });
@@ -102,4 +103,27 @@ test('a connection past the limit of its device is closed', async () => {
   const [code] = await once(createSocket(backend.serverUrl, '/signal', device.sessionToken), 'close');
 
   expect(code).toBe(1008);
+});
+
+test('a WebSocket ping frame is answered', async () => {
+  const { socket } = await connectNewDevice();
+
+  socket.ping('data');
+
+  expect(await once(socket, 'pong')).toEqual([Buffer.from('data')]);
+});
+
+test('a device that does not read its socket is disconnected', async () => {
+  const [observer, target] = await connectDevicePair(backend);
+  await expect.poll(() => observer.isDeviceOnline(target.deviceId), { timeout: 10_000 }).toBe(true);
+  const message = createCandidate(target.deviceId, 'x'.repeat(5_900));
+  target.socket.pause();
+
+  // Each sender's rate limit allows 3 MB, and the total must exceed the kernel's socket buffers.
+  for (let senderIndex = 0; senderIndex < 4; senderIndex++) {
+    const sender = await connectDevice(backend, await signInDevice(backend, target.email));
+    for (let count = 0; count < MESSAGE_RATE_LIMIT.points; count++) sender.send(message);
+  }
+
+  await expect.poll(() => observer.isDeviceOnline(target.deviceId), { timeout: 20_000 }).toBe(false);
 });
