@@ -14,7 +14,7 @@ beforeEach(async () => {
 function exhaustLimit(limitName) {
   return queryDatabase(backend.databaseUrl, 'UPDATE rate_limits SET points = $1 WHERE starts_with(key, $2)', [
     RATE_LIMITS[limitName].points,
-    limitName,
+    `${limitName}:`,
   ]);
 }
 
@@ -47,6 +47,26 @@ test('behind a trusted proxy each forwarded address has its own limit', async ()
 
   expect((await sendCodeRequest(instance, { forwardedFor: '192.0.2.1' })).status).toBe(429);
   expect((await sendCodeRequest(instance, { forwardedFor: '192.0.2.2' })).status).toBe(204);
+});
+
+test('a client that floods an address with code requests does not lock out its owner', async () => {
+  const instance = await startSecondInstance(backend, { TRUST_PROXY: '1' });
+  const email = createEmail();
+
+  await Promise.all(
+    Array.from({ length: RATE_LIMITS.codesPerEmail.points }, () => sendCodeRequest(instance, { email })),
+  );
+
+  expect((await sendCodeRequest(instance, { email, forwardedFor: '192.0.2.2' })).status).toBe(204);
+});
+
+test('the code limit of an e-mail address holds across IP addresses', async () => {
+  const instance = await startSecondInstance(backend, { TRUST_PROXY: '1' });
+  const email = createEmail();
+  await sendCodeRequest(instance, { email });
+  await exhaustLimit('codesPerEmail');
+
+  expect((await sendCodeRequest(instance, { email, forwardedFor: '192.0.2.2' })).status).toBe(429);
 });
 
 test('verifications are limited per IP address', async () => {

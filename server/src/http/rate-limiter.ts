@@ -8,7 +8,9 @@ const HOUR_SECONDS = 3_600;
 
 /** `points` requests in `duration` seconds. The per-IP limits leave room for many users behind one carrier NAT. */
 export const RATE_LIMITS = {
-  codesPerEmail: { points: 10, duration: HOUR_SECONDS },
+  codesPerEmail: { points: 15, duration: HOUR_SECONDS },
+  /** Lower than `codesPerEmail`, so that one client does not use up the codes of another's address. */
+  codesPerEmailAndIp: { points: 10, duration: HOUR_SECONDS },
   codesPerIp: { points: 100, duration: HOUR_SECONDS },
   verificationsPerIp: { points: 200, duration: HOUR_SECONDS },
   requestsPerSession: { points: 300, duration: 60 },

@@ -19,7 +19,9 @@ export function createRouter(services: Services): Router {
 
   router.post('/auth/code', async (request, response) => {
     const { email } = codeRequestSchema.parse(request.body);
-    await rateLimiter.countRequest('codesPerIp', getIpKey(request.ip));
+    const ipKey = getIpKey(request.ip);
+    await rateLimiter.countRequest('codesPerIp', ipKey);
+    await rateLimiter.countRequest('codesPerEmailAndIp', `${email} ${ipKey}`);
     await rateLimiter.countRequest('codesPerEmail', email);
     await sendSignInCode(services, email);
     response.sendStatus(204);
