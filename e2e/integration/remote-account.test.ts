@@ -168,3 +168,40 @@ test('an unchanged local name does not undo a rename by another device', async (
 
   expect(getListedName(client, localDevice)).toBe('Office');
 });
+
+test('a device that was renamed while offline takes that name on connection', async () => {
+  const owner = await createSignedInClient();
+  const { client, localDevice } = await createSignedInClient(owner.email);
+  await owner.client.renameDevice(localDevice.id, 'Office');
+
+  client.start();
+
+  await expect.poll(() => localDevice.name, WAIT_OPTIONS).toBe('Office');
+});
+
+test('a renamed device can restore its previous name', async () => {
+  const owner = await createSignedInClient();
+  const { client, localDevice } = await createSignedInClient(owner.email);
+  client.start();
+  await owner.client.renameDevice(localDevice.id, 'Office');
+  await vi.waitUntil(() => getListedName(client, localDevice) === 'Office', WAIT_OPTIONS);
+
+  localDevice.name = 'Laptop';
+  await client.publishLocalDevice();
+
+  await expect.poll(() => getListedName(client, localDevice), WAIT_OPTIONS).toBe('Laptop');
+});
+
+test('a refresh does not overwrite a device list that signaling delivered during it', async () => {
+  const openWebSocket = vi.fn(() => ({ send: vi.fn(), close: vi.fn() }));
+  const { client } = await createTestClient(backend.serverUrl, { webSockets: { openWebSocket } });
+  await backend.signIn(client, createEmail());
+  client.start();
+  const [, , handlers] = openWebSocket.mock.lastCall;
+
+  const refresh = client.refreshDevices();
+  handlers.onMessage('{"type":"devices","devices":[]}');
+  await refresh;
+
+  expect(client.getAccountState().devices).toEqual([]);
+});

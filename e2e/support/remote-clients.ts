@@ -48,6 +48,9 @@ export async function createTestClient(
       isReceivingEnabled: true,
       initialRetryDelayMs: 50,
       getLocalDevice: () => localDevice,
+      async renameLocalDevice(name) {
+        localDevice.name = name;
+      },
       onConnection: (connection, peerId) => acceptedConnections.push({ connection, deviceId: peerId }),
       onChange: vi.fn(),
       onError: (error) => errors.push(error),

@@ -1,19 +1,19 @@
+import pLimit from 'p-limit';
 import { EngineError } from '../engine/engine-error.ts';
-import { deviceNameSchema, type LocalDevice } from '../identity/device.ts';
+import { deviceNameSchema } from '../identity/device.ts';
 import * as api from './account-api.ts';
-import { codeSchema, emailSchema, type DeviceRegistration } from './account-schemas.ts';
+import { codeSchema, emailSchema } from './account-schemas.ts';
 import { replaceSession, saveCustomServerUrl, saveSession, type Session } from './account-storage.ts';
 import type { AccountStore } from './account-store.ts';
+import { createNameSync, toRegistration } from './name-sync.ts';
 import { serverUrlSchema } from './server-url.ts';
 import type { AccountService, RemoteClient, RemoteClientOptions } from './types.ts';
 
 export interface AccountClient extends AccountService, Pick<RemoteClient, 'publishLocalDevice'> {
   /** Clears the session if the server answers 401. Never rejects. */
   checkSession(): Promise<void>;
-}
-
-function toRegistration({ id, name, platform, formFactor, certFingerprint }: LocalDevice): DeviceRegistration {
-  return { deviceId: id, name, platform, formFactor, fingerprint: certFingerprint };
+  /** Gives this device the name that the latest device list has for it. Never rejects. */
+  adoptRegistryName(): Promise<void>;
 }
 
 /** `onSessionChange` is called after each sign-in and sign-out. */
@@ -23,15 +23,13 @@ export function createAccountClient(
   onSessionChange: () => void,
 ): AccountClient {
   const { keyValueStore, secureStore } = options.adapters;
+  const nameSync = createNameSync(options, store);
+  const runSerially = pLimit(1);
 
   function getServerUrl(): string {
     const { serverUrl } = store.getState();
     if (serverUrl === null) throw new EngineError('server_not_configured', 'serverUrl is not set');
     return serverUrl;
-  }
-
-  function isCurrentSession(session: Session): boolean {
-    return store.getSession()?.sessionToken === session.sessionToken;
   }
 
   function reportUnexpectedError(error: unknown): void {
@@ -44,7 +42,7 @@ export function createAccountClient(
   }
 
   async function clearSession(session: Session, reason: 'signed_out' | 'expired'): Promise<void> {
-    if (isCurrentSession(session)) setSession(null, reason === 'expired');
+    if (store.isCurrentSession(session)) setSession(null, reason === 'expired');
     await replaceSession(secureStore, session, null);
   }
 
@@ -76,8 +74,11 @@ export function createAccountClient(
 
   function refreshDevices(): Promise<void> {
     return runWithSession(async (session) => {
+      const previousDevices = store.getDevices();
       const devices = await api.listDevices(session);
-      if (isCurrentSession(session)) store.update({ devices });
+      // A list that signaling delivered during the request may be newer than the response.
+      const isSuperseded = store.getState().isSignalingConnected && store.getDevices() !== previousDevices;
+      if (store.isCurrentSession(session) && !isSuperseded) store.update({ devices });
     });
   }
 
@@ -89,14 +90,8 @@ export function createAccountClient(
     await api.signOut(session).catch(reportUnexpectedError);
   }
 
-  async function publishName(session: Session): Promise<void> {
-    const device = options.getLocalDevice();
-    if (device.name === session.publishedName) return;
-    await api.registerDevice(session, toRegistration(device));
-    if (!isCurrentSession(session)) return;
-    const updatedSession = { ...session, publishedName: device.name };
-    store.update({ session: updatedSession });
-    await replaceSession(secureStore, session, updatedSession);
+  function runNameOperation(operation: (session: Session) => Promise<void>): Promise<void> {
+    return runSerially(runWithSession, operation).catch(reportUnexpectedError);
   }
 
   return {
@@ -104,7 +99,8 @@ export function createAccountClient(
     signOut,
     refreshDevices,
     deleteAccount: () => revokeSession(api.deleteAccount),
-    publishLocalDevice: () => runWithSession(publishName).catch(reportUnexpectedError),
+    publishLocalDevice: () => runNameOperation(nameSync.publishName),
+    adoptRegistryName: () => runNameOperation(nameSync.adoptName),
 
     async checkSession() {
       if (!isRevoking) await runWithSession(api.listDevices).catch(reportUnexpectedError);

@@ -10,7 +10,7 @@ const sessionSchema = verifyResponseSchema.extend({
   email: z.string(),
   /** The server that issued `sessionToken`, and the only one that receives it. */
   serverUrl: z.string(),
-  /** The name that this device last sent to the registry. A rename from another device lasts until it changes. */
+  /** The name that this device last exchanged with the registry. A local name that differs is not published yet. */
   publishedName: z.string(),
 });
 

@@ -15,6 +15,8 @@ export interface AccountData {
 export interface AccountStore {
   readonly defaultServerUrl: string | null;
   getSession(): Session | null;
+  isCurrentSession(session: Session): boolean;
+  getDevices(): RemoteDeviceRecord[] | null;
   getState(): AccountState;
   update(changes: Partial<AccountData>): void;
 }
@@ -52,6 +54,8 @@ export async function loadAccountStore(options: RemoteClientOptions): Promise<Ac
   return {
     defaultServerUrl,
     getSession: () => data.session,
+    isCurrentSession: ({ sessionToken }) => data.session?.sessionToken === sessionToken,
+    getDevices: () => data.devices,
     getState: () => state,
     update(changes) {
       data = { ...data, ...changes };

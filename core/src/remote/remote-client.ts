@@ -34,6 +34,7 @@ export async function createRemoteClient(options: RemoteClientOptions): Promise<
           devices: message.devices,
           onlineDeviceIds: getDeviceIds(message.devices.filter(({ isOnline }) => isOnline)),
         });
+        void account.adoptRegistryName();
         break;
       default:
         tunnels?.handleSignaling(message);
