@@ -21,7 +21,3 @@ div:has(+ input[role='switch']) {
 div:has(+ input[role='switch']:checked) {
   left: 22px !important;
 }
-
-[data-platform='android'] div:has(+ input[role='switch']:checked) {
-  background: light-dark(#fff, #002878) !important;
-}
