@@ -122,3 +122,11 @@ test.each(['fail', 'time_out'])('a transfer completes when the notifier is set t
   expect(await transferNotes(pair)).toMatchObject({ state: 'completed' });
   expect(notifier.calls).toHaveLength(1);
 });
+
+test("a rename by another device changes the device's own name", async () => {
+  const { sender, receiver } = await createRemotePair(backend);
+
+  await sender.engine.account.renameDevice(receiver.id, 'Office');
+
+  await expect.poll(() => receiver.engine.getLocalDevice().name, { timeout: 10_000 }).toBe('Office');
+});

@@ -5,6 +5,7 @@ import { PeerDirectory } from '../peers/peer-directory.ts';
 import { DEFAULT_PORT } from '../protocol/limits.ts';
 import { createRemoteClient } from '../remote/remote-client.ts';
 import type { AccountState, RemoteClient } from '../remote/types.ts';
+import type { SettingsService } from '../settings/types.ts';
 import { ConnectionAcceptor } from '../transfer/incoming/connection-acceptor.ts';
 import { IncomingTransfers } from '../transfer/incoming/incoming-transfers.ts';
 import { OutgoingTransfers } from '../transfer/outgoing/outgoing-transfers.ts';
@@ -25,7 +26,11 @@ export interface EngineComponents {
 }
 
 /** Connects the parts of an engine to each other. No callback runs before the engine is used. */
-export async function createComponents(context: EngineContext, options: EngineOptions): Promise<EngineComponents> {
+export async function createComponents(
+  context: EngineContext,
+  settings: SettingsService,
+  options: EngineOptions,
+): Promise<EngineComponents> {
   const { isReceivingEnabled = true, port = DEFAULT_PORT } = options;
   const getListenerPort = (): number | null => localNetwork.port;
 
@@ -63,6 +68,7 @@ export async function createComponents(context: EngineContext, options: EngineOp
     isReceivingEnabled,
     initialRetryDelayMs: context.timing.initialRetryDelayMs,
     getLocalDevice: context.getLocalDevice,
+    renameLocalDevice: (deviceName) => settings.updateSettings({ deviceName }),
     onConnection: (socket, deviceId) => acceptor.acceptConnection(socket, deviceId),
     onChange: applyAccountState,
     onError: context.onError,

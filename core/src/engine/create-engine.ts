@@ -12,7 +12,7 @@ import type { Engine, EngineEvents, EngineOptions } from './types.ts';
 export async function createEngine(adapters: EngineAdapters, options: EngineOptions): Promise<Engine> {
   await migrateDatabase(adapters.database);
   const { context, settings } = await createContext(adapters, options);
-  const components = await createComponents(context, options);
+  const components = await createComponents(context, settings, options);
   const { directory, history, incoming, localNetwork, outgoing, prober, remote } = components;
   const lifecycle = new EngineLifecycle(context, components, options);
   await lifecycle.restoreState();

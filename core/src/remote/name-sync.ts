@@ -34,7 +34,6 @@ export function createNameSync(options: RemoteClientOptions, store: AccountStore
     },
 
     async adoptName(session) {
-      if (!options.renameLocalDevice) return;
       const { id, name } = options.getLocalDevice();
       const record = store.getDevices()?.find(({ deviceId }) => deviceId === id);
       if (!record || record.name === name || name !== session.publishedName) return;

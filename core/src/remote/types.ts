@@ -52,7 +52,7 @@ export interface RemoteClientOptions {
   initialRetryDelayMs?: number;
   getLocalDevice: () => LocalDevice;
   /** Stores the name that another device gave this one. `getLocalDevice` returns it afterwards. */
-  renameLocalDevice?: (name: string) => Promise<void>;
+  renameLocalDevice: (name: string) => Promise<void>;
   /** Receives the TLS connection that the linked device `deviceId` opened through a tunnel. */
   onConnection: (connection: TlsConnection, deviceId: string) => void;
   onChange: (state: AccountState) => void;
