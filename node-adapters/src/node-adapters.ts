@@ -8,6 +8,7 @@ import { createDiscoveryAdapter } from './discovery/mdns-discovery.ts';
 import { createFileStore, OWNER_ONLY_DIRECTORY_MODE } from './file-store.ts';
 import { createFileSystemAdapter } from './files/file-system.ts';
 import { createSourceAdapter } from './files/sources.ts';
+import { freeBytes } from './free-bytes.ts';
 import { createIdentityAdapter } from './identity.ts';
 import { createLoopbackNetworkAdapter, createNetworkAdapter, LOOPBACK_ADDRESS } from './network.ts';
 import { createSocketAdapter } from './sockets/sockets.ts';
@@ -37,6 +38,7 @@ export async function createNodeAdapters(options: NodeAdapterOptions): Promise<E
     database: createDatabaseAdapter(join(databaseDirectory, 'crosslane.sqlite')),
     discovery: createDiscoveryAdapter(),
     fileSystem: createFileSystemAdapter({ privateDirectory, inboxDirectory }),
+    freeBytes,
     identity: createIdentityAdapter(secureStore),
     keyValueStore: createFileStore(join(dataDirectory, 'settings')),
     network: isLoopbackOnly ? createLoopbackNetworkAdapter() : createNetworkAdapter(),

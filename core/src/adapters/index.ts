@@ -31,6 +31,8 @@ export interface EngineAdapters {
   database: DatabaseAdapter;
   discovery: DiscoveryAdapter;
   fileSystem: FileSystemAdapter;
+  /** Receives file data that the engine has finished with, so that it need not wait for the garbage collector. */
+  freeBytes?: (bytes: Uint8Array) => void;
   identity: IdentityAdapter;
   keyValueStore: KeyValueStore;
   network: NetworkAdapter;

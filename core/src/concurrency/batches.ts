@@ -1,5 +1,3 @@
-import pLimit from 'p-limit';
-
 const MAX_CONCURRENT_CALLS = 16;
 /** Small enough that one batch of per-item work takes a few milliseconds without a JIT. */
 const BATCH_SIZE = 500;
@@ -32,13 +30,15 @@ export async function mapInBatches<Value, Result>(
   return batches.flat();
 }
 
-/** Maps with bounded concurrency. Rejects with the first error, but only once no call is running any more. */
-export async function mapConcurrently<Value, Result>(
+/** Runs a bounded number of tasks at a time. Rejects with the first error, but only once no task is running. */
+export async function forEachConcurrently<Value>(
   values: readonly Value[],
-  mapValue: (value: Value) => Promise<Result>,
-): Promise<Result[]> {
-  const limit = pLimit(MAX_CONCURRENT_CALLS);
-  const results = values.map((value) => limit(mapValue, value));
-  await Promise.allSettled(results);
-  return Promise.all(results);
+  runTask: (value: Value) => Promise<unknown>,
+): Promise<void> {
+  const sharedIterator = values.values();
+  const workers = Array.from({ length: Math.min(values.length, MAX_CONCURRENT_CALLS) }, async () => {
+    for (const value of sharedIterator) await runTask(value);
+  });
+  await Promise.allSettled(workers);
+  await Promise.all(workers);
 }

@@ -1,4 +1,4 @@
-import { mapBatches, mapConcurrently } from '../concurrency/batches.ts';
+import { mapBatches, forEachConcurrently } from '../concurrency/batches.ts';
 import type { EngineContext } from '../engine/context.ts';
 import { EngineError } from '../engine/engine-error.ts';
 import { splitExtension } from '../storage/file-names.ts';
@@ -9,7 +9,7 @@ import { OutputPlanner } from './output-planner.ts';
 import type { ExtractedFile, Extraction, InboxGroup } from './types.ts';
 
 export async function importExtraction(context: EngineContext, extraction: Extraction): Promise<InboxGroup> {
-  const { crypto, database, fileSystem } = context.adapters;
+  const { database, fileSystem } = context.adapters;
   const group = await createGroupRecord(context, extraction.archiveEntryId);
   const planner = new OutputPlanner(context.adapters, {
     root: await resolveOutputRoot(context),
@@ -20,16 +20,13 @@ export async function importExtraction(context: EngineContext, extraction: Extra
     const baseDirectories = [...(await planner.planDirectories([''])).values()];
     try {
       const emptyDirectories = await planner.planDirectories(extraction.emptyDirectories);
-      await mapConcurrently([...emptyDirectories.values()], (location) => fileSystem.createDirectory(location));
+      await forEachConcurrently([...emptyDirectories.values()], (location) => fileSystem.createDirectory(location));
       const entryStatements = await mapBatches(extraction.files, async (files, startIndex) =>
-        createInboxStatements(crypto, group, await moveFiles(context, planner, files, startIndex), new Map()),
+        createInboxStatements(group, await moveFiles(context, planner, files, startIndex), new Map()),
       );
-      await database.runTransaction([
-        ...createInboxStatements(crypto, group, [], emptyDirectories),
-        ...entryStatements.flat(),
-      ]);
+      await database.runTransaction([...createInboxStatements(group, [], emptyDirectories), ...entryStatements.flat()]);
     } catch (error) {
-      await mapConcurrently(baseDirectories, (location) => fileSystem.deleteLocation(location));
+      await forEachConcurrently(baseDirectories, (location) => fileSystem.deleteLocation(location));
       throw error;
     }
   });
@@ -63,9 +60,9 @@ async function moveFiles(
     entries.push({ ...file, location, itemIndex, itemId: null, sha256: null, kind: 'file', pairKey: null });
   }
   const locations = entries.map(({ location }) => location);
-  await mapConcurrently(listParentDirectories(locations), (location) => fileSystem.createDirectory(location));
+  await forEachConcurrently(listParentDirectories(locations), (location) => fileSystem.createDirectory(location));
   await fileSystem.syncLocations(files.map(({ source }) => source));
-  await mapConcurrently(entries, ({ source, location, modifiedAt }) =>
+  await forEachConcurrently(entries, ({ source, location, modifiedAt }) =>
     fileSystem.moveFile(source, location, modifiedAt),
   );
   await fileSystem.syncLocations(listAncestorDirectories(locations));

@@ -1,5 +1,5 @@
 import type { FileLocation, FileSystemAdapter } from '../adapters/file-system.ts';
-import { mapBatches, mapConcurrently } from '../concurrency/batches.ts';
+import { mapBatches, forEachConcurrently } from '../concurrency/batches.ts';
 import type { EngineContext } from '../engine/context.ts';
 import { JSON_LIST } from '../storage/bulk-statements.ts';
 import { listAncestorDirectories } from '../storage/locations.ts';
@@ -10,7 +10,7 @@ import type { InboxEntry } from './types.ts';
 export async function deleteEntries(context: EngineContext, entries: readonly InboxEntry[]): Promise<void> {
   const { database, fileSystem } = context.adapters;
   await mapBatches(entries, async (batch) => {
-    await mapConcurrently(batch, ({ location }) => deleteFile(fileSystem, location));
+    await forEachConcurrently(batch, ({ location }) => deleteFile(fileSystem, location));
     await database.runTransaction([
       {
         sql: `DELETE FROM inboxEntries WHERE id IN ${JSON_LIST}`,

@@ -1,4 +1,3 @@
-import type { CryptoAdapter } from '../adapters/crypto.ts';
 import type { SqlStatement } from '../adapters/database.ts';
 import type { FileLocation } from '../adapters/file-system.ts';
 import { createReplaceStatements } from '../storage/bulk-statements.ts';
@@ -6,6 +5,8 @@ import { joinPath, splitPath } from '../storage/file-names.ts';
 import { getMimeType, isMediaMime } from '../storage/media-types.ts';
 import { toSearchText } from '../text/search-text.ts';
 import type { InboxEntry, InboxGroup } from './types.ts';
+
+const UUID_NODE_DIGITS = 12;
 
 export type GroupRecord = Omit<InboxGroup, 'fileCount' | 'totalBytes'>;
 
@@ -25,7 +26,6 @@ export interface NewEntry extends Pick<
  * sent again moves to the new group.
  */
 export function createInboxStatements(
-  crypto: CryptoAdapter,
   group: GroupRecord,
   entries: readonly NewEntry[],
   emptyDirectories: ReadonlyMap<string, FileLocation>,
@@ -35,7 +35,7 @@ export function createInboxStatements(
     const { name } = splitPath(entry.location.path);
     const mime = getMimeType(name, entry.mime);
     return {
-      id: crypto.createUuid(),
+      id: getEntryId(group.id, entry.itemIndex),
       groupId: group.id,
       itemId: entry.itemId,
       itemIndex: entry.itemIndex,
@@ -67,4 +67,9 @@ export function createInboxStatements(
     ...createReplaceStatements('inboxEntries', entryRows),
     ...createReplaceStatements('inboxEmptyDirectories', directoryRows),
   ];
+}
+
+/** Replaces the last field of the group's UUID. Sequential keys touch fewer index pages than random ones. */
+function getEntryId(groupId: string, itemIndex: number): string {
+  return groupId.slice(0, -UUID_NODE_DIGITS) + itemIndex.toString(16).padStart(UUID_NODE_DIGITS, '0');
 }

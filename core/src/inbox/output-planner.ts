@@ -1,5 +1,5 @@
 import type { SqlStatement } from '../adapters/database.ts';
-import type { FileLocation } from '../adapters/file-system.ts';
+import type { FileLocation, FileNameRules } from '../adapters/file-system.ts';
 import type { EngineAdapters } from '../adapters/index.ts';
 import { createReplaceStatements } from '../storage/bulk-statements.ts';
 import { joinPath, NameAllocator, sanitizeFileName, splitPath } from '../storage/file-names.ts';
@@ -34,6 +34,7 @@ interface OutputDirectory {
 export class OutputPlanner {
   private readonly adapters: Pick<EngineAdapters, 'database' | 'fileSystem'>;
   private readonly options: PlannerOptions;
+  private readonly nameRules: FileNameRules;
   private readonly directoriesByKey = new Map<string, OutputDirectory>();
   private readonly directoriesByPath = new Map<string, OutputDirectory>();
   private readonly unsavedRows: Record<string, string>[] = [];
@@ -41,6 +42,7 @@ export class OutputPlanner {
   constructor(adapters: Pick<EngineAdapters, 'database' | 'fileSystem'>, options: PlannerOptions) {
     this.adapters = adapters;
     this.options = options;
+    this.nameRules = adapters.fileSystem.getNameRules(options.root);
   }
 
   async planFile(directoryPath: string, name: string): Promise<FileLocation> {
@@ -129,7 +131,7 @@ export class OutputPlanner {
   }
 
   private sanitizeName(name: string): string {
-    return sanitizeFileName(name, this.adapters.fileSystem.getNameRules(this.options.root));
+    return sanitizeFileName(name, this.nameRules);
   }
 
   private toLocation(path: string): FileLocation {

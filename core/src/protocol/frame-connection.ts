@@ -74,8 +74,8 @@ export class FrameConnection {
     if (this.isOpen) this.writer.queueMessage(message);
   }
 
-  sendChunk(message: MessageOf<'chunk'>, payload: Uint8Array): void {
-    if (this.isOpen) this.writer.queueChunk(message, payload);
+  sendChunk(message: MessageOf<'chunk'>, payload: Uint8Array, onWritten?: (payload: Uint8Array) => void): void {
+    if (this.isOpen) this.writer.queueChunk(message, payload, onWritten);
   }
 
   setChunksPaused(isPaused: boolean): void {

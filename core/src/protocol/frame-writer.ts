@@ -9,6 +9,7 @@ const WRITE_BYTES = 512 * 1024;
 interface QueuedChunk {
   header: Uint8Array;
   payload: Uint8Array;
+  onWritten?: (payload: Uint8Array) => void;
 }
 
 /** Queues frames and writes them in the background. Control frames overtake queued chunks. */
@@ -29,8 +30,9 @@ export class FrameWriter {
     void this.writeQueuedFrames();
   }
 
-  queueChunk(message: MessageOf<'chunk'>, payload: Uint8Array): void {
-    this.chunks.push({ header: encodeFrameHeader(message, payload.length), payload });
+  /** `onWritten` is called for a large payload once the socket has taken all of it. */
+  queueChunk(message: MessageOf<'chunk'>, payload: Uint8Array, onWritten: QueuedChunk['onWritten']): void {
+    this.chunks.push({ header: encodeFrameHeader(message, payload.length), payload, onWritten });
     void this.writeQueuedFrames();
   }
 
@@ -61,7 +63,8 @@ export class FrameWriter {
       parts.push(chunk.header);
       if (chunk.payload.length >= WRITE_BYTES) {
         await this.writeBytes(concatenateBytes(parts));
-        return this.writeBytes(chunk.payload);
+        await this.writeBytes(chunk.payload);
+        return chunk.onWritten?.(chunk.payload);
       }
       parts.push(chunk.payload);
       payloadBytes += chunk.payload.length;

@@ -8,14 +8,24 @@ const MIGRATIONS: readonly (readonly string[])[] = [
   [
     `CREATE TABLE IF NOT EXISTS transfers (id TEXT PRIMARY KEY, record TEXT NOT NULL)`,
     `CREATE TABLE IF NOT EXISTS transferEmptyDirectories (transferId TEXT PRIMARY KEY, paths TEXT NOT NULL)`,
+    `CREATE TABLE IF NOT EXISTS offerPages (
+      transferId TEXT NOT NULL,
+      startIndex INTEGER NOT NULL,
+      items TEXT NOT NULL,
+      PRIMARY KEY (transferId, startIndex)
+    )`,
     `CREATE TABLE IF NOT EXISTS transferItems (
       transferId TEXT NOT NULL,
       itemIndex INTEGER NOT NULL,
-      sourceUri TEXT,
       record TEXT NOT NULL,
       PRIMARY KEY (transferId, itemIndex)
-    )`,
-    `CREATE INDEX IF NOT EXISTS transferItemsBySource ON transferItems (sourceUri) WHERE sourceUri IS NOT NULL`,
+    ) WITHOUT ROWID`,
+    `CREATE TABLE IF NOT EXISTS sourceHashes (
+      uri TEXT PRIMARY KEY,
+      size INTEGER NOT NULL,
+      modifiedAt INTEGER,
+      sha256 TEXT NOT NULL
+    ) WITHOUT ROWID`,
     `CREATE TABLE IF NOT EXISTS outputDirectories (
       ownerKey TEXT NOT NULL,
       directoryKey TEXT NOT NULL,

@@ -28,8 +28,8 @@ export interface Item {
   hasMismatched: boolean;
 }
 
-/** The stored form of an item. */
-export type ItemRecord = Omit<Item, 'chunks'> & { chunks: string };
+/** The stored form of an item's progress. */
+export type ItemRecord = Omit<Item, 'offered' | 'sourceUri' | 'chunks'> & { chunks: string };
 
 export function createItem(offered: OfferItem, index: number, chunkSize: number, sourceUri: string | null): Item {
   return {
@@ -58,11 +58,13 @@ export function getItemDoneBytes(item: Item): number {
 }
 
 export function toItemRecord(item: Item): ItemRecord {
-  return { ...item, chunks: item.chunks.toBase64() };
+  const { index, size, isSizeExact, state, error, sha256, location, existingLocation, hasMismatched } = item;
+  const chunks = item.chunks.toBase64();
+  return { index, size, isSizeExact, state, error, sha256, location, existingLocation, hasMismatched, chunks };
 }
 
-export function fromItemRecord(record: ItemRecord, chunkSize: number): Item {
-  return { ...record, chunks: ChunkBitmap.fromBase64(record.chunks, record.size, chunkSize) };
+export function restoreItem(item: Item, record: ItemRecord, chunkSize: number): Item {
+  return { ...item, ...record, chunks: ChunkBitmap.fromBase64(record.chunks, record.size, chunkSize) };
 }
 
 export function toTransferItem(item: Item, transfer: TransferRecord, fileSystem: FileSystemAdapter): TransferItem {

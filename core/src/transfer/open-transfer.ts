@@ -45,10 +45,6 @@ export class OpenTransfer {
     return isFinishedState(this.record.state);
   }
 
-  get hasUnsavedItems(): boolean {
-    return this.unsavedItems.size > 0;
-  }
-
   getSnapshot(): Transfer {
     return toTransfer(this.record, this.bytesPerSecond, this.nextRetryAt);
   }

@@ -1,10 +1,15 @@
 import type { DatabaseAdapter, SqlStatement } from '../adapters/database.ts';
-import { mapBatches, mapInBatches } from '../concurrency/batches.ts';
-import { createReplaceStatements, JSON_LIST } from '../storage/bulk-statements.ts';
-import { fromItemRecord, toItemRecord, type Item, type ItemRecord } from './item.ts';
+import { mapBatches, mapInBatches, yieldToEventLoop } from '../concurrency/batches.ts';
+import { JSON_LIST } from '../storage/bulk-statements.ts';
+import { createItem, restoreItem, toItemRecord, type Item, type ItemRecord } from './item.ts';
 import type { TransferRecord } from './transfer-record.ts';
 
-/** Stores transfers and items as JSON records. Columns exist only for what queries select by. */
+type OfferPage = Pick<Item, 'offered' | 'sourceUri'>[];
+
+/**
+ * Stores transfers as JSON records. What an attempt offers is written once, in pages; an item gets a record of its
+ * own only when it has progressed.
+ */
 export class TransferStore {
   private readonly database: DatabaseAdapter;
 
@@ -19,24 +24,50 @@ export class TransferStore {
     });
   }
 
-  async loadItems(transfer: TransferRecord): Promise<Item[]> {
-    const records = await this.queryRecords<ItemRecord>({
-      sql: 'SELECT record FROM transferItems WHERE transferId = ? ORDER BY itemIndex',
-      parameters: [transfer.id],
-    });
-    return mapInBatches(records, (record) => fromItemRecord(record, transfer.chunkSize));
+  async loadItems({ id, chunkSize }: TransferRecord): Promise<Item[]> {
+    const parameters = [id];
+    const [pages, records] = await Promise.all([
+      this.database.queryRows<{ items: string }>({
+        sql: 'SELECT items FROM offerPages WHERE transferId = ? ORDER BY startIndex',
+        parameters,
+      }),
+      this.queryRecords<ItemRecord>({ sql: 'SELECT record FROM transferItems WHERE transferId = ?', parameters }),
+    ]);
+    const recordsByIndex = new Map(records.map((record) => [record.index, record]));
+    const items: Item[] = [];
+    for (const page of pages) {
+      if (items.length > 0) await yieldToEventLoop();
+      for (const { offered, sourceUri } of JSON.parse(page.items) as OfferPage) {
+        const item = createItem(offered, items.length, chunkSize, sourceUri);
+        const record = recordsByIndex.get(item.index);
+        items.push(record ? restoreItem(item, record, chunkSize) : item);
+      }
+    }
+    return items;
   }
 
   /** Stores the transfer with exactly `items`. */
   async replaceTransfer(transfer: TransferRecord, items: readonly Item[]): Promise<void> {
-    const itemStatements = await mapBatches(items, (batch) => createItemStatements(transfer, batch.map(toItemRecord)));
-    const directoryStatements = createReplaceStatements('transferEmptyDirectories', [
-      { transferId: transfer.id, paths: JSON.stringify(transfer.emptyDirectories) },
-    ]);
+    const transferId = transfer.id;
+    const itemStatements = await mapBatches(items, (batch, startIndex) => {
+      const page: OfferPage = batch.map(({ offered, sourceUri }) => ({ offered, sourceUri }));
+      const progressedItems = batch.filter((item) => item.state !== 'pending' || item.existingLocation);
+      return [
+        { sql: 'INSERT INTO offerPages VALUES (?, ?, ?)', parameters: [transferId, startIndex, JSON.stringify(page)] },
+        ...createItemStatements(transferId, progressedItems.map(toItemRecord)),
+      ];
+    });
     await this.saveTransfer(
       transfer,
       [],
-      [...createContentDeletions([transfer.id]), ...itemStatements.flat(), ...directoryStatements],
+      [
+        ...createContentDeletions([transferId]),
+        ...itemStatements.flat(),
+        {
+          sql: 'INSERT INTO transferEmptyDirectories VALUES (?, ?)',
+          parameters: [transferId, JSON.stringify(transfer.emptyDirectories)],
+        },
+      ],
     );
   }
 
@@ -46,11 +77,10 @@ export class TransferStore {
     changedItems: readonly ItemRecord[] = [],
     otherStatements: readonly SqlStatement[] = [],
   ): Promise<void> {
-    // The list can be long and never changes, so only `replaceTransfer` writes it.
     const record = JSON.stringify({ ...transfer, emptyDirectories: undefined });
     return this.database.runTransaction([
       { sql: 'INSERT OR REPLACE INTO transfers VALUES (?, ?)', parameters: [transfer.id, record] },
-      ...createItemStatements(transfer, changedItems),
+      ...createItemStatements(transfer.id, changedItems),
       ...otherStatements,
     ]);
   }
@@ -62,42 +92,29 @@ export class TransferStore {
     ]);
   }
 
-  /** Returns the earlier outgoing items that read these sources. They serve as the hash cache. */
-  findItemsBySource(sourceUris: readonly string[]): Promise<ItemRecord[]> {
-    return this.queryRecords({
-      sql: `SELECT record FROM transferItems WHERE sourceUri IN ${JSON_LIST}`,
-      parameters: [JSON.stringify(sourceUris)],
-    });
-  }
-
   async listSourceUris(transferIds: readonly string[]): Promise<string[]> {
-    const rows = await this.database.queryRows<{ sourceUri: string }>({
-      sql: `SELECT DISTINCT sourceUri FROM transferItems WHERE transferId IN ${JSON_LIST}`,
+    const pages = await this.queryRecords<string[]>({
+      sql: `SELECT (SELECT json_group_array(value ->> 'sourceUri') FROM json_each(items)) AS record
+        FROM offerPages WHERE transferId IN ${JSON_LIST}`,
       parameters: [JSON.stringify(transferIds)],
     });
-    return rows.map((row) => row.sourceUri);
+    return [...new Set(pages.flat())];
   }
 
-  private async queryRecords<Record>(statement: SqlStatement): Promise<Record[]> {
+  private async queryRecords<Value>(statement: SqlStatement): Promise<Value[]> {
     const rows = await this.database.queryRows<{ record: string }>(statement);
-    return mapInBatches(rows, (row) => JSON.parse(row.record) as Record);
+    return mapInBatches(rows, (row) => JSON.parse(row.record) as Value);
   }
 }
 
-function createItemStatements({ id: transferId }: TransferRecord, items: readonly ItemRecord[]): SqlStatement[] {
-  return createReplaceStatements(
-    'transferItems',
-    items.map((item) => ({
-      transferId,
-      itemIndex: item.index,
-      sourceUri: item.sourceUri,
-      record: JSON.stringify(item),
-    })),
-  );
+function createItemStatements(transferId: string, items: readonly ItemRecord[]): SqlStatement[] {
+  if (items.length === 0) return [];
+  const sql = `INSERT OR REPLACE INTO transferItems SELECT ?, value ->> 'index', value FROM json_each(?)`;
+  return [{ sql, parameters: [transferId, JSON.stringify(items)] }];
 }
 
 function createContentDeletions(transferIds: readonly string[]): SqlStatement[] {
-  return ['transferItems', 'transferEmptyDirectories'].map((table) => ({
+  return ['offerPages', 'transferItems', 'transferEmptyDirectories'].map((table) => ({
     sql: `DELETE FROM ${table} WHERE transferId IN ${JSON_LIST}`,
     parameters: [JSON.stringify(transferIds)],
   }));

@@ -1,6 +1,6 @@
-import { constants, fstatSync } from 'node:fs';
+import { constants, fstatSync, openSync } from 'node:fs';
 import { lstat, mkdir, open, readdir, rm, stat, statfs } from 'node:fs/promises';
-import { isAbsolute, join, resolve, sep } from 'node:path';
+import { isAbsolute, resolve, sep } from 'node:path';
 import {
   FileError,
   INBOX_ROOT,
@@ -12,12 +12,12 @@ import {
 } from '@crosslane/core';
 import pLimit from 'p-limit';
 import { ignoreMissingPath, throwFileError } from './file-errors.ts';
-import { getModifiedAt, readRange, syncPath, writeSlices, writeWholeFile } from './file-io.ts';
+import { createFileReader, getModifiedAt, syncPath, writeSlices, writeWholeFile } from './file-io.ts';
 import { moveFile } from './move-file.ts';
 import { getNameRules } from './name-rules.ts';
 
-/** Concurrent fsync calls share one journal commit. The limit bounds the open descriptors. */
-const MAX_CONCURRENT_SYNCS = 32;
+/** Concurrent fsync calls share one journal commit. More than this only delay other calls in the thread pool. */
+const MAX_CONCURRENT_SYNCS = 8;
 const PARENT_SEGMENT = sep === '/' ? /(^|\/)\.\.(\/|$)/ : /(^|[\\/])\.\.([\\/]|$)/;
 
 export interface FileSystemOptions {
@@ -39,7 +39,7 @@ export function createFileSystemAdapter(options: FileSystemOptions): FileSystemA
     const rootDirectory = rootDirectories.get(root) ?? root;
     if (!isAbsolute(rootDirectory)) throw new FileError('io_error', `root ${root} is not an absolute path`);
     if (PARENT_SEGMENT.test(path)) throw new FileError('io_error', `path ${path} has a ".." segment`);
-    return join(rootDirectory, path);
+    return path === '' ? rootDirectory : rootDirectory + sep + path.replaceAll('/', sep);
   }
 
   return {
@@ -76,12 +76,8 @@ export function createFileSystemAdapter(options: FileSystemOptions): FileSystemA
 }
 
 async function openReader(path: string): Promise<FileReader> {
-  const file = await open(path, 'r');
-  return {
-    size: fstatSync(file.fd).size,
-    read: (offset, length) => readRange(file, offset, length).catch(throwFileError),
-    close: () => file.close().catch(throwFileError),
-  };
+  const descriptor = openSync(path, 'r');
+  return createFileReader(descriptor, fstatSync(descriptor).size);
 }
 
 async function openWriter(path: string): Promise<FileWriter> {

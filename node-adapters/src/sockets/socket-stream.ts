@@ -1,8 +1,9 @@
 import type { Socket } from 'node:net';
 import type { ByteStream } from '@crosslane/core';
+import { freeBytes } from '../free-bytes.ts';
 
 /** The socket is paused while this many bytes are unread, which closes the TCP window. */
-const MAX_BUFFERED_BYTES = 1024 * 1024;
+const MAX_BUFFERED_BYTES = 256 * 1024;
 /** How long a closed socket waits for the peer to close. */
 const LINGER_TIMEOUT_MS = 5_000;
 
@@ -74,6 +75,7 @@ export function createSocketStream(socket: Socket): ByteStream {
 /** Returns a plain `Uint8Array`, because `Buffer` overrides `slice` with one that does not copy. */
 function joinSlices(slices: readonly Buffer[]): Uint8Array {
   const { buffer, byteOffset, length } = Buffer.concat(slices);
+  slices.forEach(freeBytes);
   return new Uint8Array(buffer, byteOffset, length);
 }
 

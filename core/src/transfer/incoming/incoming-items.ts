@@ -1,4 +1,4 @@
-import { mapBatches, mapConcurrently, mapInBatches } from '../../concurrency/batches.ts';
+import { mapBatches, forEachConcurrently, mapInBatches } from '../../concurrency/batches.ts';
 import type { EngineContext } from '../../engine/context.ts';
 import { findReceivedFiles, type ReceivedFile } from '../../inbox/inbox-queries.ts';
 import { resolveOutputRoot } from '../../inbox/output-layout.ts';
@@ -36,7 +36,7 @@ async function adoptExistingFiles(
   const root = await resolveOutputRoot(context);
   const filesByPath = await findReceivedFiles(database, senderFingerprint, root, items.map(getOfferedPath));
   if (filesByPath.size === 0) return;
-  await mapConcurrently(items, async (item) => {
+  await forEachConcurrently(items, async (item) => {
     const candidates = filesByPath.get(getOfferedPath(item));
     const file = candidates?.find((candidate) => !usedPaths.has(candidate.path) && mayBeEqual(item, candidate));
     if (!file) return;

@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 import type { SqlStatement } from '../../adapters/database.ts';
 import type { FileLocation } from '../../adapters/file-system.ts';
-import { mapConcurrently } from '../../concurrency/batches.ts';
+import { BatchQueue } from '../../concurrency/batch-queue.ts';
+import { forEachConcurrently } from '../../concurrency/batches.ts';
 import type { EngineContext } from '../../engine/context.ts';
 import { createInboxStatements, type NewEntry } from '../../inbox/inbox-statements.ts';
 import { isItemFinished, toItemRecord, type Item } from '../item.ts';
@@ -11,10 +12,8 @@ import type { ItemErrorCode } from '../types.ts';
 import { isItemFailure, ItemMover } from './item-mover.ts';
 import { getPartialDirectory, getPartialLocation } from './partial-files.ts';
 
-const MAX_BATCH_ITEMS = 256;
-
-/** The error of each item, or null for one whose hash matched. */
-type Outcomes = Map<Item, ItemErrorCode | null>;
+/** An item with its error, or with null when its hash matched. */
+type Outcome = [Item, ItemErrorCode | null];
 
 function isVerified(item: Item): boolean {
   return item.sha256 !== null && item.chunks.isFull;
@@ -30,8 +29,11 @@ export class ItemCommitter {
   private readonly transfer: OpenTransfer;
   private readonly mover: ItemMover;
   private readonly runExclusively = pLimit(1);
-  /** Collects outcomes while the previous step runs. */
-  private nextBatch: { outcomes: Outcomes; committed: Promise<void> } | null = null;
+  /** A stage of its own, so that one batch is flushed while the previous one is moved. */
+  private readonly flushQueue = new BatchQueue<Item>(pLimit(1), (items) => this.syncPartialFiles(items));
+  private readonly commitQueue = new BatchQueue<Outcome>(this.runExclusively, (batch) =>
+    this.commitBatch(new Map(batch)),
+  );
 
   constructor(context: EngineContext, store: TransferStore, transfer: OpenTransfer) {
     this.context = context;
@@ -41,13 +43,10 @@ export class ItemCommitter {
   }
 
   /** Resolves once the item is durably `done` or `failed`. */
-  commitOutcome(item: Item, error: ItemErrorCode | null): Promise<void> {
-    if (!this.nextBatch || this.nextBatch.outcomes.size >= MAX_BATCH_ITEMS) {
-      const outcomes: Outcomes = new Map();
-      this.nextBatch = { outcomes, committed: this.runExclusively(() => this.commitBatch(outcomes)) };
-    }
-    this.nextBatch.outcomes.set(item, error);
-    return this.nextBatch.committed;
+  async commitOutcome(item: Item, error: ItemErrorCode | null): Promise<void> {
+    // An item with a location was flushed before that location was committed.
+    if (error === null && !item.location && !item.existingLocation) await this.flushQueue.addValue(item);
+    return this.commitQueue.addValue([item, error]);
   }
 
   /** Empties the item for a re-request. An existing file that differs does not count as a mismatch. */
@@ -61,7 +60,7 @@ export class ItemCommitter {
   /** Commits the items that were verified but whose commit a crash or a storage error interrupted. */
   async completeInterruptedCommits(): Promise<void> {
     const items = this.transfer.items.filter((item) => isVerified(item) && !isItemFinished(item));
-    await Promise.all(items.map((item) => this.commitOutcome(item, null))).finally(() => this.waitUntilIdle());
+    await forEachConcurrently(items, (item) => this.commitOutcome(item, null));
   }
 
   /** Commits what an offer delivers without items: its text and its empty directories. */
@@ -87,12 +86,7 @@ export class ItemCommitter {
     });
   }
 
-  private waitUntilIdle(): Promise<void> {
-    return this.runExclusively(() => undefined);
-  }
-
-  private async commitBatch(outcomes: Outcomes): Promise<void> {
-    if (this.nextBatch?.outcomes === outcomes) this.nextBatch = null;
+  private async commitBatch(outcomes: Map<Item, ItemErrorCode | null>): Promise<void> {
     const { transfer } = this;
     const items = [...outcomes.keys()]
       // A failed checkpoint can have discarded the data of an item since its hash matched.
@@ -117,10 +111,7 @@ export class ItemCommitter {
       item.location = item.existingLocation;
       if (!item.location) unmovedItems.push(item);
     }
-    if (unmovedItems.length > 0) {
-      await this.syncPartialFiles(unmovedItems);
-      await this.mover.moveItems(unmovedItems);
-    }
+    await this.mover.moveItems(unmovedItems);
     await this.mover.syncMoves(verifiedItems.filter((item) => !item.existingLocation));
   }
 
@@ -141,7 +132,7 @@ export class ItemCommitter {
   private async deletePartialFiles(items: readonly Item[]): Promise<void> {
     const { adapters, onError } = this.context;
     const locations = items.map((item) => getPartialLocation(this.transfer.record.id, item));
-    await mapConcurrently(locations, (location) => adapters.fileSystem.deleteLocation(location)).catch(onError);
+    await forEachConcurrently(locations, (location) => adapters.fileSystem.deleteLocation(location)).catch(onError);
   }
 
   private toNewEntry({ offered, index, location, size, sha256 }: Item): NewEntry | null {
@@ -154,6 +145,6 @@ export class ItemCommitter {
   ): SqlStatement[] {
     const { id, peer: sender, text, createdAt: receivedAt } = this.transfer.record;
     const group = { id, sender, text, receivedAt, archiveName: null };
-    return createInboxStatements(this.context.adapters.crypto, group, entries, emptyDirectories);
+    return createInboxStatements(group, entries, emptyDirectories);
   }
 }

@@ -1,5 +1,5 @@
 import { FileError, isFileError, type FileLocation } from '../../adapters/file-system.ts';
-import { mapConcurrently } from '../../concurrency/batches.ts';
+import { forEachConcurrently } from '../../concurrency/batches.ts';
 import type { EngineContext } from '../../engine/context.ts';
 import { getBaseDirectory, resolveOutputRoot } from '../../inbox/output-layout.ts';
 import { OutputPlanner } from '../../inbox/output-planner.ts';
@@ -55,7 +55,7 @@ export class ItemMover {
       await fileSystem.syncLocations(listAncestorDirectories(locations));
     } catch (error) {
       ignoreItemFailure(error);
-      await mapConcurrently(locations, (location) => fileSystem.deleteLocation(location));
+      await forEachConcurrently(locations, (location) => fileSystem.deleteLocation(location));
       for (const item of items) item.location = null;
     }
   }
@@ -66,7 +66,7 @@ export class ItemMover {
       const planner = await this.getPlanner();
       const locations = await planner.planDirectories(this.record.emptyDirectories);
       await this.store.saveTransfer(this.record, [], planner.takeStatements());
-      await mapConcurrently([...locations.values()], (location) =>
+      await forEachConcurrently([...locations.values()], (location) =>
         this.context.adapters.fileSystem.createDirectory(location),
       );
       return locations;
@@ -95,9 +95,11 @@ export class ItemMover {
     }
     await this.store.saveTransfer(this.record, items.map(toItemRecord), planner.takeStatements());
     const directories = listParentDirectories(items.flatMap((item) => item.location ?? []));
-    await mapConcurrently(directories, (directory) => fileSystem.createDirectory(directory).catch(ignoreItemFailure));
+    await forEachConcurrently(directories, (directory) =>
+      fileSystem.createDirectory(directory).catch(ignoreItemFailure),
+    );
     const collidedItems = new Set<Item>();
-    await mapConcurrently(items, async (item) => {
+    await forEachConcurrently(items, async (item) => {
       if (!item.location) return;
       try {
         await fileSystem.moveFile(getPartialLocation(this.record.id, item), item.location, item.offered.modifiedAt);

@@ -67,6 +67,7 @@ export class ItemReceiver {
     this.hasher.consumeChunk(index, slices);
     this.lastWrite = this.lastWrite.then(async () => {
       await this.writeChunk(index, slices);
+      for (const slice of slices) this.scope.context.adapters.freeBytes?.(slice);
       this.scope.transfer.addChunk(this.item, index);
       this.hasher.startReading();
     });

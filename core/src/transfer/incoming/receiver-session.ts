@@ -8,6 +8,9 @@ import type { ItemCommitter } from './item-committer.ts';
 import type { ReceiveScope } from './item-receiver.ts';
 import { ReceivePipeline } from './receive-pipeline.ts';
 
+/** On a fast link, the timer alone would leave hundreds of megabytes for the last fsync. */
+const CHECKPOINT_BYTES = 32 * 1024 * 1024;
+
 type SessionScope = Omit<ReceiveScope, 'limitReads'>;
 
 /** The receiver's side of one connection, from `accept` on. */
@@ -16,6 +19,7 @@ export class ReceiverSession {
   private readonly pipeline: ReceivePipeline;
   private readonly saveCheckpoint: () => Promise<void>;
   private hasSentAccept = false;
+  private unflushedBytes = 0;
 
   constructor(scope: SessionScope, committer: ItemCommitter, onStorageError: (error: unknown) => Promise<void>) {
     this.scope = scope;
@@ -59,11 +63,19 @@ export class ReceiverSession {
     transfer.setAccepted(isPeerPaused ? 'user' : null);
   }
 
+  private countUnflushedBytes(byteCount: number): void {
+    this.unflushedBytes += byteCount;
+    if (this.unflushedBytes < CHECKPOINT_BYTES) return;
+    this.unflushedBytes = 0;
+    void this.saveCheckpoint();
+  }
+
   private handleFrame(frame: Frame): Promise<void> | void {
     const { transfer, connection } = this.scope;
     const { message } = frame;
     switch (message.type) {
       case 'chunk':
+        this.countUnflushedBytes(frame.payloadLength);
         return this.pipeline.handleChunk(message, frame);
       case 'item_size':
         return this.pipeline.handleSize(message);

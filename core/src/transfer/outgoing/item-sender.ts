@@ -106,9 +106,9 @@ export class ItemSender {
         hasher.startReading();
         await this.reserveWindow(index);
         const bytes = await this.readChunk(reader, index);
-        connection.sendChunk({ type: 'chunk', itemId: offered.id, index }, bytes);
-        onChunkQueued(bytes.length);
         hasher.consumeChunk(index, [bytes]);
+        onChunkQueued(bytes.length);
+        connection.sendChunk({ type: 'chunk', itemId: offered.id, index }, bytes, context.adapters.freeBytes);
       }
       return await hasher.computeDigest();
     } finally {

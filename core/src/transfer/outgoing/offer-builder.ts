@@ -7,8 +7,8 @@ import type { OfferItem } from '../../protocol/messages.ts';
 import { checkEntryCount, checkOfferItem, checkOfferPath, checkOfferText } from '../../protocol/offer.ts';
 import { getMimeType } from '../../storage/media-types.ts';
 import { createItem, type Item } from '../item.ts';
-import type { TransferStore } from '../transfer-store.ts';
 import type { FileSelection, SourceFile } from '../types.ts';
+import { findCachedHashes } from './hash-cache.ts';
 
 /** What the transfers of one send have in common. */
 export interface OfferContent {
@@ -20,7 +20,6 @@ export interface OfferContent {
 /** Applies the receiver's checks, so that a selection it would refuse fails before anything is stored. Reads no file. */
 export async function createOfferContent(
   context: EngineContext,
-  store: TransferStore,
   { files, emptyDirectories = [] }: FileSelection,
   text: string | null,
 ): Promise<OfferContent> {
@@ -30,7 +29,7 @@ export async function createOfferContent(
     checkEntryCount(files.length + emptyDirectories.length);
     checkOfferText(text);
     emptyDirectories.forEach(checkOfferPath);
-    const batches = await mapBatches(files, (batch) => describeSources(context, store, batch));
+    const batches = await mapBatches(files, (batch) => describeSources(context, batch));
     return { sources: batches.flat(), emptyDirectories, text };
   } catch (error) {
     if (!(error instanceof ProtocolError)) throw error;
@@ -57,17 +56,14 @@ export async function resetFailedItems(
   return newItems;
 }
 
-async function describeSources(
-  context: EngineContext,
-  store: TransferStore,
-  files: readonly SourceFile[],
-): Promise<OfferContent['sources']> {
-  const earlierItems = await store.findItemsBySource(files.map(({ uri }) => uri));
-  const hashedItems = new Map(
-    earlierItems.filter(({ sha256 }) => sha256).map((item) => [`${item.offered.modifiedAt} ${item.sourceUri}`, item]),
+async function describeSources(context: EngineContext, files: readonly SourceFile[]): Promise<OfferContent['sources']> {
+  const cachedHashes = await findCachedHashes(
+    context.adapters.database,
+    files.map(({ uri }) => uri),
   );
   return files.map((file) => {
-    const cached = hashedItems.get(`${file.modifiedAt} ${file.uri}`);
+    const lastSent = cachedHashes.get(file.uri);
+    const cached = lastSent?.modifiedAt === file.modifiedAt ? lastSent : undefined;
     // An earlier export of an unmodified source tells its exact size, which lets the receiver recognize its copy.
     const exactSize = file.isSizeEstimated ? cached?.size : file.size;
     const offered: OfferItem = {

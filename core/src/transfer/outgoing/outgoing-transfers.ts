@@ -66,7 +66,7 @@ export class OutgoingTransfers {
     text: string | null,
   ): Promise<Transfer[]> {
     const peers = Array.from(new Set(peerIds), (peerId) => this.directory.getPeer(peerId));
-    const content = await createOfferContent(this.context, this.history.store, selection, text);
+    const content = await createOfferContent(this.context, selection, text);
     const batchId = peers.length > 1 ? this.context.adapters.crypto.createUuid() : null;
     return Promise.all(peers.map((peer) => this.createTransfer(peer, content, batchId)));
   }

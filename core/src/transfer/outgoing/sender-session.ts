@@ -1,3 +1,5 @@
+import { mapBatches } from '../../concurrency/batches.ts';
+import { TaskGroup } from '../../concurrency/task-group.ts';
 import type { EngineContext } from '../../engine/context.ts';
 import { createUnexpectedMessageError } from '../../protocol/errors.ts';
 import type { FrameConnection } from '../../protocol/frame-connection.ts';
@@ -7,6 +9,7 @@ import { toItemRecord } from '../item.ts';
 import type { OpenTransfer } from '../open-transfer.ts';
 import type { TransferStore } from '../transfer-store.ts';
 import type { PauseReason } from '../types.ts';
+import { createHashCacheStatements } from './hash-cache.ts';
 import { readAnswer, sendOffer } from './negotiate-offer.ts';
 import { SendPipeline } from './send-pipeline.ts';
 
@@ -17,6 +20,7 @@ export class SenderSession {
   private readonly transfer: OpenTransfer;
   private readonly connection: FrameConnection;
   private readonly pipeline: SendPipeline;
+  private readonly saves: TaskGroup;
   private isAccepted = false;
 
   constructor(context: EngineContext, store: TransferStore, transfer: OpenTransfer, connection: FrameConnection) {
@@ -25,6 +29,7 @@ export class SenderSession {
     this.transfer = transfer;
     this.connection = connection;
     this.pipeline = new SendPipeline(context, transfer, connection);
+    this.saves = new TaskGroup(context.onError);
   }
 
   /** Resolves when the transfer has finished, and rejects when the connection ends before that. */
@@ -43,6 +48,8 @@ export class SenderSession {
       throw error;
     } finally {
       await this.pipeline.stop();
+      this.saveProgress();
+      await this.saves.waitUntilIdle();
     }
   }
 
@@ -60,11 +67,8 @@ export class SenderSession {
     this.applyLocalPause();
     connection.onTraffic = (byteCount) => transfer.addTraffic(byteCount);
     this.pipeline.start();
-    this.saveCheckpoint();
-    const timer = setInterval(
-      () => transfer.hasUnsavedItems && this.saveCheckpoint(),
-      this.context.timing.checkpointIntervalMs,
-    );
+    this.saves.addTask(this.store.saveTransfer(transfer.record));
+    const timer = setInterval(() => this.saveProgress(), this.context.timing.checkpointIntervalMs);
     try {
       transfer.finishIfAllItemsFinished();
       while (!transfer.isFinished) this.handleMessage((await connection.readFrame()).message);
@@ -102,8 +106,13 @@ export class SenderSession {
     this.connection.setChunksPaused(this.transfer.record.state === 'paused');
   }
 
-  private saveCheckpoint(): void {
-    const { transfer } = this;
-    this.store.saveTransfer(transfer.record, transfer.takeUnsavedItems().map(toItemRecord)).catch(this.context.onError);
+  /** Progress is for display after a restart; the receiver's `accept` is what a resume relies on. */
+  private saveProgress(): void {
+    const { transfer, store } = this;
+    this.saves.addTask(
+      mapBatches(transfer.takeUnsavedItems(), (items) =>
+        store.saveTransfer(transfer.record, items.map(toItemRecord), createHashCacheStatements(items)),
+      ),
+    );
   }
 }
