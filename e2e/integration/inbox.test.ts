@@ -41,6 +41,12 @@ test('a directory lists its empty subdirectories too', async () => {
   ]);
 });
 
+test('the empty directories of a group are listed for forwarding', async () => {
+  const { inbox, groupId } = await receiveFiles();
+
+  expect(await inbox.listEmptyDirectories(groupId)).toEqual(['trip/empty']);
+});
+
 test('the entries of a directory include those below it', async () => {
   const { inbox, groupId } = await receiveFiles();
 

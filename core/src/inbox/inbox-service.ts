@@ -40,6 +40,12 @@ export function createInboxService(context: EngineContext): InboxService {
       return queryEntries(adapters, clauses, [groupId, joinPath(directoryPath, '')]);
     },
 
+    async listEmptyDirectories(groupId) {
+      const sql = 'SELECT directoryPath FROM inboxEmptyDirectories WHERE groupId = ?';
+      const rows = await database.queryRows<{ directoryPath: string }>({ sql, parameters: [groupId] });
+      return rows.map((row) => row.directoryPath);
+    },
+
     getEntry: async (entryId) => (await queryEntries(adapters, 'WHERE id = ?', [entryId]))[0] ?? null,
 
     searchEntries(query, limit) {

@@ -79,6 +79,8 @@ export interface InboxService {
   listDirectory(groupId: string, directoryPath: string, entryLimit?: number): Promise<InboxListing>;
   /** Returns every entry in or below `directoryPath` (default: the whole group), in offer order. */
   listEntries(groupId: string, directoryPath?: string): Promise<InboxEntry[]>;
+  /** Returns the paths of the directories that arrived without content. */
+  listEmptyDirectories(groupId: string): Promise<string[]>;
   getEntry(entryId: string): Promise<InboxEntry | null>;
   /** Returns the newest entries whose path contains every word of `query`, ignoring letter case and accents. */
   searchEntries(query: string, limit: number): Promise<InboxEntry[]>;

@@ -19,7 +19,7 @@ interface FileActions {
   openInOtherApp: (entry: InboxEntry) => void;
   shareEntry: (entry: InboxEntry) => void;
   /** The files keep their directories below `baseDirectoryPath`, and lose them without it. */
-  forwardEntries: (entries: readonly InboxEntry[], baseDirectoryPath?: string) => void;
+  forwardEntries: (entries: readonly InboxEntry[], baseDirectoryPath?: string, emptyDirectories?: string[]) => void;
   /** Resolves with false when the user cancels or the deletion fails. */
   deleteEntries: (entries: readonly InboxEntry[]) => Promise<boolean>;
 }
@@ -74,12 +74,12 @@ export function useFileActions(): FileActions {
       runAction(async () => {
         if ((await requireFiles([entry])) !== null) await sharing.shareFile(entry);
       }),
-    forwardEntries: (entries, baseDirectoryPath) =>
+    forwardEntries: (entries, baseDirectoryPath, emptyDirectories) =>
       runAction(async () => {
         const existingEntries = await requireFiles(await addLivePhotoHalves(inbox, entries));
         if (existingEntries === null) return;
         const files = createForwardedFiles(existingEntries, sourceResolver, baseDirectoryPath);
-        chooseDevices({ type: 'files', selection: { files } });
+        chooseDevices({ type: 'files', selection: { files, emptyDirectories } });
       }),
     async deleteEntries(entries) {
       try {

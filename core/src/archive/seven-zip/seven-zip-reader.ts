@@ -1,4 +1,4 @@
-import { mapConcurrently } from '../../concurrency/batches.ts';
+import { forEachConcurrently } from '../../concurrency/batches.ts';
 import { isCompressedTar } from '../archive-format.ts';
 import type { ArchiveReader } from '../archive-reader.ts';
 import { readCompressedTar } from './compressed-tar.ts';
@@ -28,7 +28,7 @@ export function createSevenZipReader(adapters: SevenZipAdapters): ArchiveReader 
           ...options,
           entryIndexes: options.entries.map((entry) => entry.index),
           async onOutput(frames) {
-            await mapConcurrently(frames, ({ entryIndex, bytes }) => staging.appendBytes(entryIndex, bytes));
+            await forEachConcurrently(frames, ({ entryIndex, bytes }) => staging.appendBytes(entryIndex, bytes));
           },
         });
       }

@@ -1,5 +1,5 @@
 import { FileError, type FileLocation } from '../../adapters/file-system.ts';
-import { mapConcurrently } from '../../concurrency/batches.ts';
+import { forEachConcurrently } from '../../concurrency/batches.ts';
 import { joinPath } from '../../storage/file-names.ts';
 import { ArchiveError, assertNotCanceled } from '../archive-error.ts';
 import type { ArchiveEntry, ExtractOptions, StagedFileLocator } from '../archive-reader.ts';
@@ -72,7 +72,7 @@ export async function unzipToStaging(
   const [result] = await unzipEnd;
   if (result.status === 'rejected') throw await explainFailure(result.reason);
   // A file can have grown after a poll saw it at its declared size.
-  await mapConcurrently(entries, async (entry) => {
+  await forEachConcurrently(entries, async (entry) => {
     const size = await getStagedSize(entry);
     if (size === entry.size) return;
     throw new ArchiveError('corrupt', `entryIndex ${entry.index} has ${size} of ${entry.size} bytes`);

@@ -66,6 +66,7 @@ export function createFakeInbox(
         entries: descendants.filter((entry) => entry.directoryPath === directoryPath).slice(0, entryLimit),
       };
     },
+    listEmptyDirectories: async () => [],
     listEntries: async (groupId, directoryPath) => findEntries(groupId, directoryPath),
     getEntry: async (entryId) => entries.find(({ id }) => id === entryId) ?? null,
     async searchEntries(query, limit) {

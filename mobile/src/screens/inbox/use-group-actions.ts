@@ -30,7 +30,7 @@ export function useGroupActions(
   }
 
   async function forwardGroup(): Promise<void> {
-    if (text === null) forwardEntries(await inbox.listEntries(id), '');
+    if (text === null) forwardEntries(await inbox.listEntries(id), '', await inbox.listEmptyDirectories(id));
     else chooseDevices({ type: 'text', text });
   }
 
