@@ -1,6 +1,5 @@
 import { rmSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { createRandomFile, createTextFile, hashFile, MIB } from '@crosslane/cli/testing/test-files.ts';
+import { createRandomFile, createTextFile, MIB } from '@crosslane/cli/testing/test-files.ts';
 import {
   FileError,
   INBOX_ROOT,

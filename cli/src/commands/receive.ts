@@ -19,7 +19,7 @@ export async function runReceive(context: CommandContext, options: ReceiveOption
   const { outputDirectory, port, acceptAll = false } = options;
   const releaseLock = lockDataDirectory(context, { name: 'receive', mode: 'exclusive', conflictingCommand: 'receive' });
   await runSession(context, { inboxDirectory: outputDirectory, port, isReceivingEnabled: true }, async (session) => {
-    const { adapters, engine, output, signal } = session;
+    const { adapters, engine, signal } = session;
     await access(outputDirectory, constants.W_OK);
     // An absolute root keeps what a sender delivered to one output directory from applying to another.
     const root = { uri: resolve(outputDirectory), name: basename(outputDirectory) };

@@ -43,7 +43,6 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 export type ServerMessage = z.infer<typeof serverMessageSchema>;
 export type TunnelMessage = Extract<ServerMessage, { tunnelId: string }>;
-export type RelayTicket = Extract<ServerMessage, { type: 'relay_ticket' }>;
 
 /** Returns null unless `text` is JSON that matches `schema`. */
 export function parseJson<Value>(schema: z.ZodType<Value>, text: string): Value | null {
