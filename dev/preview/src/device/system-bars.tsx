@@ -12,10 +12,10 @@ const STATUS_ICON_PATHS: Record<PreviewPlatform, string[]> = {
   android: ['M17 7a14 14 0 0 1 18 0l-9 11z', 'M41 17 55 3v14z', 'M66 3h4v1.5h2.5V17h-9V4.5H66z'],
 };
 
-/** The stack navigator changes the `inert` attribute of a scene on each push and pop. */
+/** A push or pop changes the `inert` attribute of a scene, and a new scenario replaces the scenes. */
 function subscribeToNavigation(listener: () => void): () => void {
   const observer = new MutationObserver(listener);
-  observer.observe(document.body, { subtree: true, attributeFilter: ['inert'] });
+  observer.observe(document.body, { subtree: true, childList: true, attributeFilter: ['inert'] });
   return () => observer.disconnect();
 }
 
