@@ -36,12 +36,13 @@ export class ItemMover {
   /** Sets the `location` of each item that arrives, and leaves it null for each that cannot be moved. */
   async moveItems(items: readonly Item[]): Promise<void> {
     await this.context.lockOutputDirectories(async () => {
+      let hasMovedAll = false;
       try {
         for (let remaining = items; remaining.length > 0;) remaining = await this.moveToNewLocations(remaining);
-      } catch (error) {
-        // The planner still counts the names of the unmoved items as used.
-        this.planner = null;
-        throw error;
+        hasMovedAll = items.every((item) => item.location);
+      } finally {
+        // The planner would go on counting the names of unmoved items as used.
+        if (!hasMovedAll) this.planner = null;
       }
     });
   }
