@@ -34,6 +34,19 @@ test('the history survives a restart', async () => {
   expect(await sender.engine.transfers.listItems(transfer.id)).toMatchObject([{ name: 'a.txt', state: 'done' }]);
 });
 
+test('a removed transfer leaves no row once it has expired', async () => {
+  const { sender, receiver } = await createDevicePair();
+  const transfer = await sender.transferPaths(receiver, [createTextFile('a.txt', 'text')]);
+  await sender.engine.transfers.removeTransfer(transfer.id);
+
+  sender.options.engineOptions = { timing: { transferExpiryMs: 1 } };
+  await sender.restart();
+
+  const tables = ['transfers', 'offerPages', 'transferItems', 'sourceHashes'];
+  const sql = tables.map((table) => `SELECT '${table}' FROM ${table}`).join(' UNION ');
+  expect(await sender.adapters.database.queryRows({ sql })).toEqual([]);
+});
+
 test('a database from a newer release is refused', async () => {
   const device = await createTestDevice();
 

@@ -85,10 +85,14 @@ export class TransferStore {
     ]);
   }
 
+  /** Also deletes the cached hashes, whose keys name the sent files. */
   deleteTransfers(transferIds: readonly string[]): Promise<void> {
+    const parameters = [JSON.stringify(transferIds)];
+    const sourceUris = `SELECT item.value ->> 'sourceUri' FROM offerPages, json_each(items) AS item`;
     return this.database.runTransaction([
+      { sql: `DELETE FROM sourceHashes WHERE uri IN (${sourceUris} WHERE transferId IN ${JSON_LIST})`, parameters },
       ...createContentDeletions(transferIds),
-      { sql: `DELETE FROM transfers WHERE id IN ${JSON_LIST}`, parameters: [JSON.stringify(transferIds)] },
+      { sql: `DELETE FROM transfers WHERE id IN ${JSON_LIST}`, parameters },
     ]);
   }
 
