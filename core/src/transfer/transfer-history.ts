@@ -78,9 +78,10 @@ export class TransferHistory {
     this.openTransfers.delete(transfer.record.id);
   }
 
+  /** The record changes before it is saved, so that a concurrent save cannot store it as visible again. */
   async hideRecord(record: TransferRecord): Promise<void> {
-    await this.store.saveTransfer({ ...record, isHidden: true, text: null });
     Object.assign(record, { isHidden: true, text: null });
+    await this.store.saveTransfer(record);
     this.context.events.emit('transferRemoved', record.id);
   }
 
